@@ -1,0 +1,1 @@
+export {CRISIS_KINDS, detectCrisis} from './detectCrisis.js';
