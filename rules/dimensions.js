@@ -1,0 +1,1 @@
+export const DIMENSIONS = ['god', 'self', 'others'];

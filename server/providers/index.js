@@ -1,0 +1,3 @@
+export function createProvidersFeature() {
+  return {routes: []};
+}
