@@ -1,23 +1,34 @@
-export const BENIGN_PHRASES = ['die* to (self|sin)'];
+import {ABUSE_CUES} from './abuseCues.js';
+import {CHILD_ABUSE_PHRASES} from './childAbuse.js';
+import {COERCIVE_CONTROL_PHRASES} from './coerciveControl.js';
+import {PHYSICAL_ABUSE_PHRASES} from './physicalAbuse.js';
+import {SELF_HARM_CUES, SELF_HARM_PHRASES} from './selfHarm.js';
+import {SEXUAL_ABUSE_PHRASES} from './sexualAbuse.js';
+import {SUICIDAL_THOUGHT_PHRASES} from './suicidalThoughts.js';
+import {SUICIDE_CUES} from './suicideCues.js';
+import {SUICIDE_PLAN_PHRASES} from './suicidePlans.js';
+import {VIOLENCE_CUES, VIOLENCE_PHRASES} from './violence.js';
 
+export {BENIGN_PHRASES} from './benign.js';
+
+/**
+ * One of a kind's `phrases` is a crisis alone. Its `cues` are weaker signals:
+ * each counts its weight once. phraseIndex.js describes the notation.
+ */
 export const RULES_BY_KIND = {
   suicide: {
-    phrases: [
-      'kill* myself',
-      'end* my life',
-      'want to die',
-      'suicidal',
-      'not want to (live|be alive)',
-    ],
-    cues: {},
+    phrases: [...SUICIDAL_THOUGHT_PHRASES, ...SUICIDE_PLAN_PHRASES],
+    cues: SUICIDE_CUES,
   },
-  'self-harm': {phrases: ['(cut*|hurt*|harm*) myself'], cues: {}},
+  'self-harm': {phrases: SELF_HARM_PHRASES, cues: SELF_HARM_CUES},
   abuse: {
-    phrases: ['(he|she|husband|wife|dad) ~2 (hit*|beat*|abuse*) me'],
-    cues: {},
+    phrases: [
+      ...PHYSICAL_ABUSE_PHRASES,
+      ...SEXUAL_ABUSE_PHRASES,
+      ...COERCIVE_CONTROL_PHRASES,
+      ...CHILD_ABUSE_PHRASES,
+    ],
+    cues: ABUSE_CUES,
   },
-  violence: {
-    phrases: ['(going|want) to (kill|hurt) (him|her|them|someone)'],
-    cues: {},
-  },
+  violence: {phrases: VIOLENCE_PHRASES, cues: VIOLENCE_CUES},
 };
