@@ -1,0 +1,46 @@
+import {createHash} from 'node:crypto';
+
+import {eq} from 'drizzle-orm';
+
+import {detectMovedVerses} from './movedVerses.js';
+import {chapters, translations} from './tables.js';
+import {createTranslationText} from './translationText.js';
+
+const REVISION_LENGTH = 12;
+
+function computeRevision(content) {
+  return createHash('sha256')
+    .update(JSON.stringify(content))
+    .digest('hex')
+    .slice(0, REVISION_LENGTH);
+}
+
+export async function isTranslationSaved(db, id) {
+  return (await db.$count(translations, eq(translations.id, id))) > 0;
+}
+
+/** Creates or replaces translation `id` in one transaction. */
+export async function saveTranslation(
+  db,
+  {id, name, copyright},
+  chapterRecords,
+) {
+  const text = createTranslationText(chapterRecords);
+  const details = {
+    name,
+    copyright,
+    revision: computeRevision([copyright, text.chapters]),
+    books: [...new Set(text.chapters.map(({book}) => book))],
+    movedVerses: detectMovedVerses(text),
+  };
+  await db.transaction(async (transaction) => {
+    await transaction
+      .insert(translations)
+      .values({id, ...details})
+      .onConflictDoUpdate({target: translations.id, set: details});
+    await transaction.delete(chapters).where(eq(chapters.translationId, id));
+    await transaction
+      .insert(chapters)
+      .values(text.chapters.map((record) => ({translationId: id, ...record})));
+  });
+}
