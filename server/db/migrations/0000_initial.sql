@@ -34,6 +34,35 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_username_unique" UNIQUE("username")
 );
 --> statement-breakpoint
+CREATE TABLE "annotation_counters" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"change_number" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "annotation_edits" (
+	"user_id" uuid NOT NULL,
+	"annotation_id" uuid NOT NULL,
+	"edit_id" uuid NOT NULL,
+	CONSTRAINT "annotation_edits_user_id_annotation_id_edit_id_pk" PRIMARY KEY("user_id","annotation_id","edit_id")
+);
+--> statement-breakpoint
+CREATE TABLE "annotations" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"book" text NOT NULL,
+	"chapter" smallint NOT NULL,
+	"verse" smallint NOT NULL,
+	"id" uuid NOT NULL,
+	"colour" text,
+	"text" text,
+	"edit_id" uuid,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"change_number" bigint NOT NULL,
+	CONSTRAINT "annotations_user_id_kind_book_chapter_verse_pk" PRIMARY KEY("user_id","kind","book","chapter","verse")
+);
+--> statement-breakpoint
 CREATE TABLE "content_ledger" (
 	"kind" text NOT NULL,
 	"key" text NOT NULL,
@@ -46,8 +75,31 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "chapters" (
+	"translation_id" text NOT NULL,
+	"book" text NOT NULL,
+	"chapter" smallint NOT NULL,
+	"verses" json NOT NULL,
+	CONSTRAINT "chapters_translation_id_book_chapter_pk" PRIMARY KEY("translation_id","book","chapter")
+);
+--> statement-breakpoint
+CREATE TABLE "translations" (
+	"id" text PRIMARY KEY NOT NULL,
+	"sort_order" integer GENERATED ALWAYS AS IDENTITY (sequence name "translations_sort_order_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"name" text NOT NULL,
+	"copyright" text NOT NULL,
+	"revision" text NOT NULL,
+	"books" json NOT NULL,
+	"moved_verses" json NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "annotation_counters" ADD CONSTRAINT "annotation_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "annotation_edits" ADD CONSTRAINT "annotation_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "annotations" ADD CONSTRAINT "annotations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chapters" ADD CONSTRAINT "chapters_translation_id_translations_id_fk" FOREIGN KEY ("translation_id") REFERENCES "public"."translations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_confirmed_phone_unique" ON "users" USING btree ("phone") WHERE phone_confirmed;--> statement-breakpoint
+CREATE UNIQUE INDEX "annotations_changes_index" ON "annotations" USING btree ("user_id","kind","change_number");--> statement-breakpoint
 CREATE INDEX "rate_limits_expire_index" ON "rate_limits" USING btree ("expire");
