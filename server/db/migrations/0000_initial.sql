@@ -75,6 +75,21 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "providers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "providers_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"country" text NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"topic" text NOT NULL,
+	"phone" text NOT NULL,
+	"hours" text,
+	"url" text,
+	"verified_at" date NOT NULL,
+	"sources" text[] NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "chapters" (
 	"translation_id" text NOT NULL,
 	"book" text NOT NULL,
@@ -102,4 +117,5 @@ ALTER TABLE "chapters" ADD CONSTRAINT "chapters_translation_id_translations_id_f
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_confirmed_phone_unique" ON "users" USING btree ("phone") WHERE phone_confirmed;--> statement-breakpoint
 CREATE UNIQUE INDEX "annotations_changes_index" ON "annotations" USING btree ("user_id","kind","change_number");--> statement-breakpoint
-CREATE INDEX "rate_limits_expire_index" ON "rate_limits" USING btree ("expire");
+CREATE INDEX "rate_limits_expire_index" ON "rate_limits" USING btree ("expire");--> statement-breakpoint
+CREATE INDEX "providers_country_index" ON "providers" USING btree ("country","position");
