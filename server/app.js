@@ -55,6 +55,7 @@ export function createApp(context, features) {
     listRoutes(context, features),
     features.accounts.authenticate,
   );
+  app.use(features.accounts.publicPages);
 
   app.use(() => {
     throw createNotFoundError();

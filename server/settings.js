@@ -61,6 +61,7 @@ const serverSchema = databaseSchema
     AI_API_KEY: z.string().optional(),
     AI_MODEL: z.string().optional(),
     AI_CLASSIFIER_MODEL: z.string().optional(),
+    COMPANION_DAILY_LIMIT: createIntegerSchema(1, 1_000_000).default(200),
     SMS_HTTP_URL: createUrlSchema(HTTP_PROTOCOL, 'https://host/sms').optional(),
     SMS_HTTP_TOKEN: z.string().optional(),
     SMS_EMAIL_DOMAIN: z
@@ -153,5 +154,6 @@ export function readSettings(environment) {
     mail: {smtpUrl: values.SMTP_URL, from: values.MAIL_FROM},
     sms: getSmsSettings(values),
     ai: getAiSettings(values),
+    companionDailyLimit: values.COMPANION_DAILY_LIMIT,
   };
 }

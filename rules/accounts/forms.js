@@ -1,12 +1,14 @@
 import {z} from 'zod';
 import {countrySchema} from '../countries.js';
 import {
+  codeSchema,
   currentPasswordSchema,
   DELETION_CONFIRMATION,
   deviceNameSchema,
   displayNameSchema,
   emailSchema,
   newPasswordSchema,
+  phoneSchema,
   usernameSchema,
 } from './fields.js';
 
@@ -26,6 +28,47 @@ export const signInSchema = z.object({
   password: currentPasswordSchema,
   deviceName: deviceNameSchema,
 });
+
+export const emailRecipientSchema = z.object({email: emailSchema});
+
+/** Where a sign-in code goes. `country` completes a number typed without its country code. */
+export const recipientSchema = z
+  .object({email: emailSchema, phone: phoneSchema, country: countrySchema})
+  .partial()
+  .refine(({email, phone}) => Boolean(email) !== Boolean(phone), {
+    path: ['email'],
+    error: 'Enter either an e-mail address or a phone number.',
+  });
+
+export const codeSignInSchema = recipientSchema.safeExtend({
+  code: codeSchema,
+  deviceName: deviceNameSchema,
+});
+
+export const passwordResetSchema = z.object({
+  email: emailSchema,
+  code: codeSchema,
+  newPassword: newPasswordSchema,
+  deviceName: deviceNameSchema,
+});
+
+export const codeConfirmationSchema = z.object({code: codeSchema});
+
+export const passwordConfirmationSchema = z.object({
+  password: currentPasswordSchema,
+});
+
+export const passwordChangeSchema = z.object({
+  password: currentPasswordSchema,
+  newPassword: newPasswordSchema,
+});
+
+export const emailChangeSchema = z.object({
+  email: emailSchema,
+  password: currentPasswordSchema,
+});
+
+export const phoneChangeSchema = z.object({phone: phoneSchema});
 
 export const profileSchema = z
   .object({

@@ -1,7 +1,8 @@
 import {signInSchema, signUpSchema} from '@threefold/rules/accounts/forms.js';
 import {hashPassword} from '../passwords.js';
+import {createInvalidCredentialsError} from './credentials.js';
 import {createSession, deleteSession} from './sessions.js';
-import {insertUser, signedInSchema} from './users.js';
+import {insertUser, lockPassword, signedInSchema} from './users.js';
 
 export function createAuthRoutes(context, {limits, credentials}) {
   const {db, clock} = context;
@@ -38,7 +39,13 @@ export function createAuthRoutes(context, {limits, credentials}) {
           ...body,
           ipAddress: request.ip,
         });
-        return createSession(db, context, user, body.deviceName);
+        return db.transaction(async (transaction) => {
+          // A sign-in that overlaps a password reset must not outlive it.
+          if (!(await lockPassword(transaction, user))) {
+            throw createInvalidCredentialsError();
+          }
+          return createSession(transaction, context, user, body.deviceName);
+        });
       },
     },
     {

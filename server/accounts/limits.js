@@ -14,6 +14,7 @@ export const ACCOUNT_LIMITS = {
   codesByRecipient: {limit: 5, windowSeconds: QUARTER_HOUR_SECONDS},
   dailyCodesByRecipient: {limit: 15, windowSeconds: DAY_SECONDS},
   dailyCodesByUser: {limit: 15, windowSeconds: DAY_SECONDS},
+  exportsByUser: {limit: 20, windowSeconds: HOUR_SECONDS},
 };
 
 /** Returns a rate limiter for each entry of ACCOUNT_LIMITS. */

@@ -1,4 +1,4 @@
-import {eq} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import {getViolatedUniqueConstraint} from '../db/errors.js';
 import {HttpError} from '../http/errors.js';
@@ -66,6 +66,10 @@ export function findUserByEmail(db, email) {
   return findUser(db, eq(users.email, email));
 }
 
+export function findUserByConfirmedPhone(db, phone) {
+  return findUser(db, and(eq(users.phone, phone), users.phoneConfirmed));
+}
+
 /** Returns the signed-in user, or throws a 401 if a concurrent request deleted it. */
 export async function getSignedInUser(db, userId) {
   const user = await findUserById(db, userId);
@@ -95,4 +99,32 @@ export async function updateUser(db, userId, changes) {
     throw createAccountDeletedError();
   }
   return user;
+}
+
+/** Confirms `user.email`, unless a concurrent request has replaced it. */
+export function confirmEmail(db, user) {
+  return updateUser(db, user.id, {emailConfirmed: eq(users.email, user.email)});
+}
+
+/** Confirms `user.phone`. A number signs in one account: the last to confirm it. */
+export function confirmPhone(db, user) {
+  return db.transaction(async (transaction) => {
+    await transaction
+      .update(users)
+      .set({phoneConfirmed: false})
+      .where(and(eq(users.phone, user.phone), users.phoneConfirmed));
+    return updateUser(transaction, user.id, {
+      phoneConfirmed: sql`${users.phone} is not distinct from ${user.phone}`,
+    });
+  });
+}
+
+/** Blocks password changes until `transaction` ends. Returns false if one already happened. */
+export async function lockPassword(transaction, {id, passwordHash}) {
+  const rows = await transaction
+    .select({id: users.id})
+    .from(users)
+    .where(and(eq(users.id, id), eq(users.passwordHash, passwordHash)))
+    .for('share');
+  return rows.length > 0;
 }

@@ -4,18 +4,12 @@ const SMTP_TIMEOUT_MS = 20_000;
 
 /** Returns `{send({to, subject, text})}`, which delivers through SMTP. */
 export function createMailGateway({smtpUrl, from}) {
-  // nodemailer reads transport options from the URL's query; the operator's own win.
-  const url = new URL(smtpUrl);
-  for (const option of [
-    'connectionTimeout',
-    'greetingTimeout',
-    'socketTimeout',
-  ]) {
-    if (!url.searchParams.has(option)) {
-      url.searchParams.set(option, SMTP_TIMEOUT_MS);
-    }
-  }
-  const transport = nodemailer.createTransport(url.href);
+  const transport = nodemailer.createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
 
   return {
     async send({to, subject, text}) {
