@@ -46,7 +46,7 @@ module.exports = {
   extends: ['@react-native'],
   plugins: ['import'],
   env: {es2022: true},
-  parserOptions: {sourceType: 'module'},
+  parserOptions: {ecmaVersion: 2022, sourceType: 'module'},
   ignorePatterns: ['android/', 'ios/', 'dist/', 'test-results/', '!.*.cjs'],
   settings: {'import/ignore': ['node_modules/(?!@threefold)', '\\.json$']},
   rules: {
