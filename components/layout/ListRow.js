@@ -1,0 +1,50 @@
+import {StyleSheet, View} from 'react-native';
+import {SPACING} from '../../styles/metrics.js';
+import {Touchable} from '../buttons/Touchable.js';
+import {Icon} from '../graphics/Icon.js';
+import {AppText} from '../text/AppText.js';
+import {Column} from './Flex.js';
+
+/** A row of a `ListGroup`. With `onPress`, `trailing` defaults to a chevron. */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  isDestructive = false,
+  style,
+  ...props
+}) {
+  const Container = props.onPress ? Touchable : View;
+
+  return (
+    <Container style={[styles.row, style]} {...props}>
+      {icon && <Icon name={icon} color={isDestructive ? 'error' : 'teal'} />}
+      {leading}
+      <Column gap="none" isFlexible>
+        <AppText variant="strong" color={isDestructive ? 'error' : 'text'}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="caption" color="muted">
+            {subtitle}
+          </AppText>
+        )}
+      </Column>
+      {trailing ??
+        (props.onPress && <Icon name="chevron-right" color="muted" />)}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.md,
+    minHeight: 54,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+});

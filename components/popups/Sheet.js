@@ -1,0 +1,96 @@
+import {useEffect, useRef} from 'react';
+import {Keyboard, View} from 'react-native';
+import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
+import {
+  OverlayGroupProvider,
+  useIsOverlayPresented,
+} from '../../logic/app/overlays.js';
+import {getText} from '../../logic/localization/index.js';
+import {CONTENT_COLUMN, SPACING} from '../../styles/metrics.js';
+import {createThemedStyles} from '../../styles/theme.js';
+import {IconButton} from '../buttons/IconButton.js';
+import {AppText} from '../text/AppText.js';
+
+/**
+ * A bottom sheet that is open while mounted, with no content of its own.
+ * `sheetProps` go to react-native-actions-sheet.
+ */
+export function SheetFrame({
+  isUrgent = false,
+  onClose,
+  testID,
+  children,
+  ...sheetProps
+}) {
+  const sheetRef = useRef(null);
+  const isPresented = useIsOverlayPresented({isUrgent, onClose});
+
+  useEffect(() => {
+    if (isPresented) {
+      Keyboard.dismiss();
+      sheetRef.current.show();
+    }
+  }, [isPresented]);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      disableElevation
+      onClose={() => onClose()}
+      backdropProps={{role: 'button', 'aria-label': getText('common.close')}}
+      testIDs={{sheet: testID, backdrop: `${testID}.backdrop`}}
+      {...sheetProps}>
+      <OverlayGroupProvider>{children}</OverlayGroupProvider>
+    </ActionSheet>
+  );
+}
+
+/** A `SheetFrame` with a title, a close button and scrolling content. */
+export function Sheet({title, onClose, testID, children, ...frameProps}) {
+  const styles = useStyles();
+
+  return (
+    <SheetFrame
+      gestureEnabled
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.indicator}
+      onClose={onClose}
+      testID={testID}
+      {...frameProps}>
+      <View style={styles.header}>
+        <AppText variant="title" style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton
+          icon="close"
+          label={getText('common.close')}
+          onPress={() => onClose()}
+          testID={`${testID}.close`}
+        />
+      </View>
+      <ScrollView
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled">
+        {children}
+      </ScrollView>
+    </SheetFrame>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  sheet: {
+    backgroundColor: colors.page,
+    borderTopLeftRadius: SPACING.lg,
+    borderTopRightRadius: SPACING.lg,
+    maxWidth: CONTENT_COLUMN.maxWidth,
+  },
+  indicator: {backgroundColor: colors.line, height: 4, marginTop: SPACING.sm},
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
+  title: {flex: 1},
+  content: {gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs},
+}));

@@ -1,0 +1,7 @@
+export function AppLockProvider({children}) {
+  return children;
+}
+
+export function useIsAppLocked() {
+  return false;
+}

@@ -1,0 +1,3 @@
+export function useStreakDays() {
+  return 0;
+}
