@@ -1,0 +1,3 @@
+import {Circle} from '../../pages/Circle/Circle.js';
+
+export const CIRCLE_SCREENS = {tab: {Circle}, fullScreen: {}};

@@ -1,0 +1,3 @@
+import {PlayHome} from '../../pages/PlayHome/PlayHome.js';
+
+export const PLAY_SCREENS = {tab: {PlayHome}, fullScreen: {}};
