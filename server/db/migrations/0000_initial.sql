@@ -63,6 +63,48 @@ CREATE TABLE "annotations" (
 	CONSTRAINT "annotations_user_id_kind_book_chapter_verse_pk" PRIMARY KEY("user_id","kind","book","chapter","verse")
 );
 --> statement-breakpoint
+CREATE TABLE "circle_alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"link_id" uuid NOT NULL,
+	"from_user_id" uuid NOT NULL,
+	"to_user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"read_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "circle_blocks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"display_name" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "circle_contacts" (
+	"user_id" uuid NOT NULL,
+	"contact_id" uuid NOT NULL,
+	"link_id" uuid NOT NULL,
+	"shared_phone" text,
+	"is_hidden_from_panel" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "circle_contacts_user_id_contact_id_pk" PRIMARY KEY("user_id","contact_id")
+);
+--> statement-breakpoint
+CREATE TABLE "circle_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"requester_id" uuid NOT NULL,
+	"addressee_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"responded_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "circle_sent_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"username" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "content_ledger" (
 	"kind" text NOT NULL,
 	"key" text NOT NULL,
@@ -113,9 +155,32 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "annotation_counters" ADD CONSTRAINT "annotation_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "annotation_edits" ADD CONSTRAINT "annotation_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "annotations" ADD CONSTRAINT "annotations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_alerts" ADD CONSTRAINT "circle_alerts_link_id_circle_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."circle_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_alerts" ADD CONSTRAINT "circle_alerts_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_alerts" ADD CONSTRAINT "circle_alerts_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_blocks" ADD CONSTRAINT "circle_blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_blocks" ADD CONSTRAINT "circle_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_contacts" ADD CONSTRAINT "circle_contacts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_contacts" ADD CONSTRAINT "circle_contacts_contact_id_users_id_fk" FOREIGN KEY ("contact_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_contacts" ADD CONSTRAINT "circle_contacts_link_id_circle_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."circle_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_links" ADD CONSTRAINT "circle_links_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_links" ADD CONSTRAINT "circle_links_addressee_id_users_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "circle_sent_requests" ADD CONSTRAINT "circle_sent_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chapters" ADD CONSTRAINT "chapters_translation_id_translations_id_fk" FOREIGN KEY ("translation_id") REFERENCES "public"."translations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_confirmed_phone_unique" ON "users" USING btree ("phone") WHERE phone_confirmed;--> statement-breakpoint
 CREATE UNIQUE INDEX "annotations_changes_index" ON "annotations" USING btree ("user_id","kind","change_number");--> statement-breakpoint
+CREATE INDEX "circle_alerts_link_index" ON "circle_alerts" USING btree ("link_id","from_user_id","created_at");--> statement-breakpoint
+CREATE INDEX "circle_alerts_sender_index" ON "circle_alerts" USING btree ("from_user_id");--> statement-breakpoint
+CREATE INDEX "circle_alerts_recipient_index" ON "circle_alerts" USING btree ("to_user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "circle_blocks_unique" ON "circle_blocks" USING btree ("user_id","blocked_id");--> statement-breakpoint
+CREATE INDEX "circle_blocks_blocked_index" ON "circle_blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "circle_contacts_contact_index" ON "circle_contacts" USING btree ("contact_id");--> statement-breakpoint
+CREATE INDEX "circle_contacts_link_index" ON "circle_contacts" USING btree ("link_id");--> statement-breakpoint
+CREATE INDEX "circle_links_requester_index" ON "circle_links" USING btree ("requester_id");--> statement-breakpoint
+CREATE INDEX "circle_links_addressee_index" ON "circle_links" USING btree ("addressee_id","status");--> statement-breakpoint
+CREATE UNIQUE INDEX "circle_links_open_pair_unique" ON "circle_links" USING btree (least(requester_id, addressee_id),greatest(requester_id, addressee_id)) WHERE status in ('pending', 'accepted');--> statement-breakpoint
+CREATE UNIQUE INDEX "circle_sent_requests_unique" ON "circle_sent_requests" USING btree ("user_id","username");--> statement-breakpoint
+CREATE INDEX "circle_sent_requests_username_index" ON "circle_sent_requests" USING btree ("username");--> statement-breakpoint
 CREATE INDEX "rate_limits_expire_index" ON "rate_limits" USING btree ("expire");--> statement-breakpoint
 CREATE INDEX "providers_country_index" ON "providers" USING btree ("country","position");
