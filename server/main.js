@@ -1,3 +1,4 @@
+import {createAiGateway} from './gateways/ai.js';
 import {createMailGateway} from './gateways/mail.js';
 import {createSmsGateway} from './gateways/sms.js';
 import {createLogger} from './logger.js';
@@ -10,7 +11,7 @@ function createGateways(settings) {
   return {
     mail,
     sms: settings.sms && createSmsGateway(settings.sms, mail),
-    ai: null,
+    ai: settings.ai && createAiGateway(settings.ai),
   };
 }
 

@@ -1,3 +1,4 @@
+import {createCitationChecker} from './citations/index.js';
 import {loadBundledTranslations} from './loadBundledTranslations.js';
 import {createLookupRoutes} from './lookupRoutes.js';
 import {createReadingRoutes} from './readingRoutes.js';
@@ -59,5 +60,6 @@ export function createScriptureFeature(context) {
     parseTypedReference,
     searchVerses,
     findVersesByPhrase,
+    checkCitations: createCitationChecker(store),
   };
 }

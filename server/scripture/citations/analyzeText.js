@@ -1,0 +1,66 @@
+import {attributeQuotations, hasArchaicWording} from './attribution.js';
+import {findQuotations} from './findQuotations.js';
+import {findReferences} from './findReferences.js';
+import {REFERENCE_MASK, indexSpans, maskSpans} from './spans.js';
+import {splitComparableWords} from './wordMatching.js';
+
+const OPENING_WORD_COUNT = 4;
+
+/** "John 3:16: words" quotes the verse, unless the words read as a summary. */
+function isSummary({form, words, attribution}, lookup) {
+  if (form !== 'labelled' || hasArchaicWording(words)) {
+    return false;
+  }
+  const opening = words.split(' ').slice(0, OPENING_WORD_COUNT).join(' ');
+  return !lookup.isQuotedFrom(
+    attribution.map(({passage}) => passage),
+    opening,
+  );
+}
+
+async function getQuotationStatus(quotation, lookup) {
+  const {attribution, words} = quotation;
+  if (attribution === null) {
+    return 'not-scripture';
+  }
+  if (attribution.length > 0 && attribution.every(({exists}) => !exists)) {
+    return 'unverified';
+  }
+  const cited = attribution.filter(({exists}) => exists);
+  if (isSummary({...quotation, attribution: cited}, lookup)) {
+    return 'not-scripture';
+  }
+  const isFound =
+    cited.length > 0
+      ? lookup.isQuotedFrom(
+          cited.map(({passage}) => passage),
+          words,
+        )
+      : await lookup.isQuotedFromAnyChapter(words);
+  return isFound ? 'verified' : 'unverified';
+}
+
+/** Finds and checks every reference and quotation of `text`. */
+export async function analyzeText(text, {lookup, memberWords, topicPassage}) {
+  const references = findReferences(text, topicPassage).map((reference) => ({
+    ...reference,
+    exists: reference.passage !== null && lookup.hasPassage(reference.passage),
+  }));
+  const found = findQuotations(maskSpans(text, references, REFERENCE_MASK));
+  const document = {
+    text,
+    references,
+    maskedText: found.maskedText,
+    listReferences: indexSpans(references),
+    isMemberText: (words) =>
+      memberWords.includes(splitComparableWords(words).join(' ')),
+  };
+  const quotations = [];
+  for (const quotation of attributeQuotations(document, found.quotations)) {
+    quotations.push({
+      ...quotation,
+      status: await getQuotationStatus(quotation, lookup),
+    });
+  }
+  return {...document, quotations};
+}
