@@ -6,6 +6,9 @@ import * as english from 'bible-passage-reference-parser/esm/lang/en.js';
 const TYPED_REFERENCE_MAX_LENGTH = 100;
 const TYPED_REFERENCE_PATTERN =
   /^(?<name>\d?[a-z .]+?) ?(?<start>\d+(?::\d+)?)(?:-(?<end>\d+(?::\d+)?))?$/;
+const TRANSLATION_SUFFIX_PATTERN =
+  /\b(?:n?kjv|web|bsb|niv|esv|nlt|nasb|n?rsv|csb)\W*$/;
+const VERSE_SEGMENT_PATTERN = /(?<=\d)[ab]\b/g;
 
 // The library resolves book names only: it clamps verse numbers to its own
 // versification, which differs from that of the stored translations.
@@ -21,9 +24,11 @@ function resolveBook(name) {
   return BOOKS[OSIS_BOOK_IDS.indexOf(match.osis.split('.')[0])] ?? null;
 }
 
-function normalizeSeparators(text) {
+function normalizeReference(text) {
   return text
     .toLowerCase()
+    .replace(TRANSLATION_SUFFIX_PATTERN, '')
+    .replace(VERSE_SEGMENT_PATTERN, '')
     .replace(/\b(?:chapter|verses?)\b/g, ' ')
     .replace(/\s+/g, ' ')
     .replace(/^[ (]+|[ .,:;)–—-]+$/g, '')
@@ -52,7 +57,7 @@ export function parseTypedReference(text) {
   if (text.length > TYPED_REFERENCE_MAX_LENGTH) {
     return null;
   }
-  const parts = TYPED_REFERENCE_PATTERN.exec(normalizeSeparators(text))?.groups;
+  const parts = TYPED_REFERENCE_PATTERN.exec(normalizeReference(text))?.groups;
   const book = parts ? resolveBook(parts.name.trim()) : null;
   return book
     ? parseReference(

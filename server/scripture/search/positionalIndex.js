@@ -44,7 +44,7 @@ function getVerseIndexes(positions) {
   return result.subarray(0, resultLength);
 }
 
-/** Builds an inverted index. Its look-ups return ascending indexes into `termsByVerse`. */
+/** Builds an inverted index. The find functions below return ascending indexes into `termsByVerse`. */
 export function createPositionalIndex(termsByVerse) {
   const positionsByTerm = new Map();
   termsByVerse.forEach((terms, verseIndex) => {

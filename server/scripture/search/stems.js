@@ -33,11 +33,9 @@ function removeArchaicSuffix(word) {
 
 /** Returns the key that all forms of a normalized `word` share. */
 export function getStem(word) {
-  if (UNSTEMMED_WORDS.includes(word)) {
-    return word;
-  }
   const form = word.replace(/'s$/, '').replace(BRITISH_OUR_PATTERN, '$1or');
-  return applyPorterStemmer(
-    BASE_WORD_BY_FORM.get(form) ?? removeArchaicSuffix(form),
-  );
+  const baseWord = BASE_WORD_BY_FORM.get(form) ?? removeArchaicSuffix(form);
+  return UNSTEMMED_WORDS.includes(baseWord)
+    ? baseWord
+    : applyPorterStemmer(baseWord);
 }

@@ -3,6 +3,7 @@
 // "ground") are excluded.
 export const IRREGULAR_FORMS = [
   'abide abode',
+  'add added addeth adding',
   'arise arose arisen',
   'awake awoke',
   'bear bare bore borne',
@@ -31,6 +32,7 @@ export const IRREGULAR_FORMS = [
   'drive drave drove driven',
   'dwell dwelt',
   'eat ate eaten',
+  'evening evenings',
   'fall fell fallen',
   'feed fed',
   'feel felt',
