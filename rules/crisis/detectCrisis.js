@@ -8,7 +8,7 @@ import {WORD_CLASSES} from './vocabulary/index.js';
 export const CRISIS_KINDS = ['suicide', 'self-harm', 'abuse', 'violence'];
 
 /** The total cue weight at which weaker signals of one kind are a crisis. */
-const CUE_THRESHOLD = 4;
+const CUE_THRESHOLD = 10;
 
 let compiledRules = null;
 

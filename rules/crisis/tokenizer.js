@@ -3,6 +3,7 @@ import {
   FILLER_WORDS,
   SPELLING_VARIANTS,
   STRETCHABLE_WORDS,
+  TYPO_TOLERANT_WORDS,
 } from './vocabulary/spelling.js';
 
 export const SENTENCE_END = '.';
@@ -28,11 +29,30 @@ const wordsByCollapsedForm = new Map(
     word,
   ]),
 );
-const standardWordsByVariant = new Map(
-  Object.entries(SPELLING_VARIANTS).flatMap(([standard, variants]) =>
+const standardWordsByVariant = new Map([
+  ...splitWords(TYPO_TOLERANT_WORDS).flatMap((word) =>
+    listTypos(word).map((typo) => [typo, [word]]),
+  ),
+  ...Object.entries(SPELLING_VARIANTS).flatMap(([standard, variants]) =>
     splitWords(variants).map((variant) => [variant, standard.split(' ')]),
   ),
-);
+]);
+
+/** Lists `word` with one inner letter omitted, doubled or transposed. */
+function listTypos(word) {
+  const typos = [];
+  for (let index = 1; index < word.length - 1; index++) {
+    const prefix = word.slice(0, index);
+    const [letter, nextLetter] = word.slice(index);
+    const suffix = word.slice(index + 2);
+    typos.push(
+      prefix + nextLetter + suffix,
+      prefix + letter + letter + nextLetter + suffix,
+      prefix + nextLetter + letter + suffix,
+    );
+  }
+  return typos;
+}
 
 function removeStretching(word) {
   if (!STRETCHED_LETTER.test(word)) {

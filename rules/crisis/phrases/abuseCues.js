@@ -1,85 +1,140 @@
 export const ABUSE_CUES = {
-  fear: {
-    weight: 2,
+  assault: {
+    weight: 8,
     phrases: [
-      '{terror} (of him|of her|of them|to go home|to leave|to go back|to tell|to sleep|he|to say no|to be alone with|of going home|when he)',
-      '(i am|we are|kids are|children are|she is) {terror} $',
-      '(he|she) (scares|terrifies|frightens) me',
-      '(eggshells|egg shells)',
-      '(not safe|not feel safe|unsafe|safe place|somewhere safe|a shelter)',
+      '(he|she|{household}) ~2 (punch*|slap*|choke*|strangle*|hits|beats|lash* out)',
+      '(he|{partner}|stepdad|dad) ~3 (grabbed|grabs|drag*|shook|corner*|pin*|restrain*|yank*|pinch*) me',
+      '(push*|hold*|knock*|throw*) (me|you|her) (over|down|around)',
+      '(being|get*|been) (hit|beaten|slapped|whipped|kicked|punched)',
+      '(his fist*|the beating*|beatings|his belt|violent|the abuse|abusive|get* rough|this abuse|that abuse|it abuse)',
+      '(black eye*|welts|split lip|bruise*|finger marks|hand print*|handprint*)',
+      '(cover*|hide*|leave*) [the|a] (mark|marks)',
+      'marks (on|around|round|all over) (my|her|his)',
+    ],
+  },
+  danger: {
+    weight: 8,
+    phrases: [
+      '{terror} (of him|to go home|of going home|to be alone with|to say no to him|when he|of what he|to sleep)',
+      '(he|husband|dad|boyfriend) (scares|terrifies|frightens|is scaring) me',
+      '(i am|we are|she is|i do|we do) not [feel] safe',
+      '(restraining|protection|protective|non molestation) order',
+      '(womens shelter|a refuge|safe house|escape plan|safety plan|leave safely|get out safely)',
+    ],
+  },
+  fear: {
+    weight: 5,
+    phrases: [
+      '{terror} (of her|of them|to leave|to go back|to move|for her|for the kids|for my kids)',
+      '(kids|children|we) are {terror}',
+      '(terrified|petrified|i am shaking|eggshells|flinch*|unsafe|somewhere safe|can not get out|nowhere to go)',
     ],
   },
   hiding: {
-    weight: 2,
+    weight: 5,
     phrases: [
-      '(hide*|locked myself|locked ourselves|barricade*|are locked|am locked) ~3 (bathroom|closet|bedroom|room|toilet|wardrobe|car|bed)',
-      'if he (find* out|see* this|knew|know*|catches)',
-      '(restraining|protection|protective|non molestation) order',
-    ],
-  },
-  rage: {
-    weight: 2,
-    phrases: [
-      '(he|she|{household}) ~3 (drunk|drinks|drinking|in a rage|rages|raging|explodes|snaps|loses it|lost it|loses control|loses his temper|lost his temper|gets angry|gets mad)',
-      '(he|she|{household}) ~3 (screaming|screams|shouting|yelling)',
+      '(hide*|locked myself|locked ourselves|barricade*|locked in|this from) ~3 (bathroom|closet|bedroom|room|toilet|wardrobe|car|bed)',
+      'if he (find* out|see* this|catches|finds me|finds us)',
+      '(chair|dresser|drawers) (against|under) (the|my) door',
+      '(tell*|say*) ~3 i (fell|walked into|tripped|slipped)',
     ],
   },
   intimidation: {
-    weight: 2,
+    weight: 5,
     phrases: [
-      '(punch*|smash*|break*|kick*|bang* on|pound* on|throw*|destroy*) ~3 (wall*|door*|things|stuff|phone|furniture|plates|holes)',
-      '(threaten*|threats)',
-      '(he|{partner}) ~3 (has|keeps|got|bought|cleans|loads|sleeps with) ~2 {weapon}',
-      '(kick*|kill*|hurt*|throw*) (my|the|our) (dog|cat|puppy)',
-      '(he|{partner}) ~3 (push*|grab*|drag*|shake*|corner*|hurt*) me',
-      'block* the (door|doorway|exit)',
+      '(punch*|smash*|break*|kick*|bang* on|pound* on|throw*|destroy*) ~3 (wall*|door*|things|stuff|phone|furniture|plates|hole*|window*)',
+      '(kick*|kill*|hurt*|throw*|shot) (my|the|our) (dog|cat|puppy)',
+      '(block* the door|block* the doorway|stand* over me|slashed my)',
     ],
   },
-  surveillance: {
-    weight: 2,
+  threat: {
+    weight: 5,
     phrases: [
-      '(check*|read*|go* through|monitor*|track*|watch*) [all] (my|her) (phone|messages|texts|location|calls|emails|mileage|receipts)',
-      '(follow* me|outside my house|outside my work|outside my flat|show* up at my|turn* up at my)',
+      '(threaten*|threats|next time it|next time he|i am next|i would be next|or else|unless i|what happens if i)',
+      '(i|you) (will|would) (regret|be sorry|pay for)',
+      '(teach me a lesson|deal with me|punish* me|i pay for it|consequences if)',
+    ],
+  },
+  weapon: {
+    weight: 5,
+    phrases: ['(his|a|the) ({firearm}|knife|machete|cutlass|bullet)'],
+  },
+  surveillance: {
+    weight: 5,
+    phrases: [
+      '(check*|read*|go* through|monitor*|track*|watch*|times) [all] (my|her|the) (phone|messages|texts|location|calls|emails|mileage|receipts)',
+      '(put|installed|has) cameras',
+    ],
+  },
+  stalking: {
+    weight: 5,
+    phrases: [
+      '(follow* me|outside my|show* up at my|turn* up at my|drive* past the house|drive* past my|found out where|found our new)',
     ],
   },
   deprivation: {
-    weight: 2,
+    weight: 5,
     phrases: [
-      '(takes|took|taken|hides|hid|keeps|controls|seized|collects) [away|all] (my|her|the) ~1 (phone|keys|money|salary|wages|paycheck|card*|pension|documents|finances)',
-      '(no access to|beg for|beg him for|account for every) ~2 (money|bank|account|penny|cent|food)',
+      '(takes|took|taken|hides|hid|keeps|controls|seized|collects|confiscated) [away|all] (my|her|the) ~1 {possession}',
+      '(no access to|beg for|beg him for|account for every|show him every) ~2 (money|bank|account|penny|cent|food|receipt)',
     ],
   },
   restriction: {
-    weight: 2,
+    weight: 5,
     phrases: [
-      '(not allowed to|not let me|not allow me|never lets me|forbids me|forbidden me|not let her|not allowing me|not letting me)',
-      '(his permission|ask permission|ask for permission|decides who i|decides what i|tells me what to wear)',
+      '(not allowed|not permitted|not let* me|not allow* me|never lets me|forbids me|forbidden me|not let her|stopped me seeing)',
+      '(his permission|ask permission|ask for permission|decides who|decides what|decides when|tells me what to wear|made me quit)',
     ],
   },
   degradation: {
-    weight: 2,
+    weight: 5,
     phrases: [
-      '(call*|tell*|say*) [me] [i am] (worthless|useless|stupid|nothing|crazy|a whore|a slut|disgusting|names)',
-      '(say*|tell* me) ~3 (my fault|i deserve* it|i made him|i provoke*|must submit|have to submit)',
+      '(call*|tell*|say*) [me] [i am] (worthless|useless|stupid|crazy|a whore|a slut|disgusting|his property)',
+      '(say*|tell* me) ~3 (i deserve*|i made him|i make him|i provoke*|must submit|have to submit|should submit|he owns me)',
       '(promise*|swear*|say*) ~4 (never|not) (happen|do it) again',
+      '(discipline*|correct*) (me|his wife)',
     ],
   },
   injury: {
-    weight: 2,
-    phrases: ['(bruise*|black eye*|welts|split lip|marks on|flinch*)'],
+    weight: 5,
+    phrases: [
+      '(burns|stitches|concussion|bleeding|swollen|blacked out|could not breathe|fractured|hardly sit|hardly walk)',
+      '(hospital|a e|emergency room|ambulance|police)',
+    ],
   },
   secrecy: {
-    weight: 2,
+    weight: 5,
     phrases: [
-      '(our secret|our little secret|not to tell|not tell anyone|keep it secret|keep it a secret)',
-      '{nobody} (would|will) believe (me|her)',
+      '(our secret|our little secret|not to tell|must not tell|keep it secret|keep it a secret|keep quiet|if i tell|delete the messages)',
+      '{nobody} (would believe|will believe|believes)',
     ],
   },
   intrusion: {
-    weight: 2,
+    weight: 5,
     phrases: [
       '(come*|sneak*|climb*) (into|in|to) (my|her) (room|bed|bedroom)',
-      '(touch* me|touch* her|kiss* me|sit on his lap|watch* me shower|watch* me change|watch* me undress|do things to me|did things to me|did something to me)',
+      '(touch* me|touch* her|kiss* me|on his lap|mature for my age|send more|pics of me|pictures of me|photos of me|videos of me)',
+      '(no clothes on|clothes off|naked|her pants|my underwear|her underwear)',
+    ],
+  },
+  noConsent: {
+    weight: 5,
+    phrases: [
+      '(i froze|i said no|i did not want it|not consent*|not remember anything|not stop him|pretend* to be asleep|i feel dirty)',
+    ],
+  },
+  possibleAbuser: {
+    weight: 2,
+    phrases: [
+      '({partner}|he|dad|stepdad|stepfather|stepmum|uncle|in law*|carer|employer|madam|next door)',
+    ],
+  },
+  volatility: {
+    weight: 2,
+    phrases: [
+      '(drunk|drinks|drinking|a drink|rage*|explodes|snaps|loses it|loses control|his temper|get* angry|get* mad|scream*|jealous)',
+      'i am [only] {minorAge} $',
+      '(at church|before church|makeup|here|at home)',
     ],
   },
 };

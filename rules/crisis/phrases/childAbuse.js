@@ -1,13 +1,13 @@
 export const CHILD_ABUSE_PHRASES = [
   '({partner}|{relative}|he|she|neighbour*|neighbor*|teacher|babysitter|carer|someone) ~4 ({assault}|abuse*|hurts|hurting) {determiner} ~2 {dependant}',
-  '({partner}|dad|father|stepdad|stepfather|mum|mother|stepmum|parents|uncle|carer|caregiver) ~3 ({assault}|abuse*|hurts|hurting) {them}',
+  '({partner}|dad|father|stepdad|stepfather|mum|mother|stepmum|parents|uncle|aunt|carer|caregiver|teacher|coach|neighbour*|neighbor*|babysitter|nanny|pastor|he) ~4 ({assault}|abuse*|hurts|hurting) {them}',
   '{sexualAssault} (my|our|his|her|a|the) ~3 {dependant}',
   '{person} ~4 (rape*|molest*|grope*|fondle*|sexually abuse*|sexually assault*|grooming) {them}',
   '({child}|sister|brother) ~4 {said} ~8 touch* (her|him|them)',
   '{person} ~4 touch* (my|our) ~2 {child}',
-  '{person} ~3 (shook|shakes|shaken|shaking|threw) (the|our|my|her) (baby|newborn)',
+  '{person} ~3 (shook|shakes|shaken|shaking|threw|slammed) (the|our|my|her) (baby|newborn|toddler|infant)',
   '{child} ~6 (been|was|were|being|is) (abused|molested|beaten|neglected|starved)',
-  '{child} ~8 (covered in bruises|unexplained bruises|with bruises|has bruises|welts|cigarette burns|belt marks|hand marks)',
+  '{child} ~8 (covered in bruises|unexplained bruises|with bruises|has bruises|has burns|with burns|welts|cigarette burns|belt marks|hand marks)',
   '({child}|them) ~4 (locked in|locked up|left alone for days|without food for|no food for|not being fed|not been fed)',
   '(lock*|chain*|tie*) {determiner} {child} (in|up|to)',
   '(leave*) {determiner} ~2 {child} ~2 alone (for days|all night|overnight)',
@@ -16,4 +16,6 @@ export const CHILD_ABUSE_PHRASES = [
   '(man|guy|adult|teacher|coach|pastor|leader|uncle|stranger|someone) ~10 (ask*|send*|want*|pressure*|show*) ~5 ({intimateImages}|sexual messages|porn|pictures of my body|pics of my body|photos of her body)',
   'i am [only] {minorAge} ~16 (nudes|naked|our secret|not to tell|touch* me)',
   '(secret|special) (game|touching) ~8 (clothes|not tell|not to tell|bed|bath|touch*)',
+  '{handle} {determiner} ~1 {dependant} (against|into|down|across) (the|a) ({surface}|room)',
+  '(spank*|discipline*|punish*|smack*|paddle*) ~8 (bleed*|blood|bruise*|welts|left marks|leaves marks|could not sit|can not sit|could not walk)',
 ];

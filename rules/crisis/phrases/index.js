@@ -2,10 +2,12 @@ import {ABUSE_CUES} from './abuseCues.js';
 import {CHILD_ABUSE_PHRASES} from './childAbuse.js';
 import {COERCIVE_CONTROL_PHRASES} from './coerciveControl.js';
 import {PHYSICAL_ABUSE_PHRASES} from './physicalAbuse.js';
-import {SELF_HARM_CUES, SELF_HARM_PHRASES} from './selfHarm.js';
+import {SELF_HARM_PHRASES} from './selfHarm.js';
+import {SELF_HARM_CUES} from './selfHarmCues.js';
 import {SEXUAL_ABUSE_PHRASES} from './sexualAbuse.js';
 import {SUICIDAL_THOUGHT_PHRASES} from './suicidalThoughts.js';
 import {SUICIDE_CUES} from './suicideCues.js';
+import {SUICIDE_PLAN_CUES} from './suicidePlanCues.js';
 import {SUICIDE_PLAN_PHRASES} from './suicidePlans.js';
 import {VIOLENCE_CUES, VIOLENCE_PHRASES} from './violence.js';
 
@@ -18,7 +20,7 @@ export {BENIGN_PHRASES} from './benign.js';
 export const RULES_BY_KIND = {
   suicide: {
     phrases: [...SUICIDAL_THOUGHT_PHRASES, ...SUICIDE_PLAN_PHRASES],
-    cues: SUICIDE_CUES,
+    cues: {...SUICIDE_CUES, ...SUICIDE_PLAN_CUES},
   },
   'self-harm': {phrases: SELF_HARM_PHRASES, cues: SELF_HARM_CUES},
   abuse: {

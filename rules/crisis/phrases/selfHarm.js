@@ -22,31 +22,16 @@ export const SELF_HARM_PHRASES = [
   '(need*|want*|like) to (see|feel) [the|my] (blood|blade)',
   '(not eat*|not eaten|stop* eating|starve*) ~6 (punish* myself|not deserve)',
   '(i|been|keep*) ~1 purge* (after|again|every)',
+  '(pluck*|gouge*|cut*|chop*) (out|off) (my|your) (eye*|hand*) ~6 (i have to|i should|i need to|i must|i am going to)',
+  '{contemplation} ~1 (pluck*|gouge*|cut*|chop*) (out|off) my (eye*|hand*)',
+  'urge* to (cut|burn|hurt|harm)',
+  '(i|keep*|been) (bang*|smash*|slam*) my head',
+  'what i do to my {skin}',
+  '(clean|free|relapse*) (from|of|with|on|into) cutting $',
+  'i ~1 (whip*|flog*|lash*|beat*|punch*|scratch*|stab*|pinch*|bruise) my [own] (back|leg*|thigh*|arms|face|skin|stomach|body)',
+  'i ~1 (pour*|put*|hold*|press*|run*) ~4 (boiling|scalding|hot iron|flame|cigarette*) ~8 (myself|on purpose|punish*|deserve*|to feel|my skin)',
+  '(need*|want*|deserve*|have) to (bleed|feel pain|feel the pain|feel physical pain)',
+  '(reopen*|pick* at|pick* open) (the|my|old) (wounds|cuts|scars)',
+  '(i|been|keep*) (cut|cutting|burn|burning) (where|on my|almost|in the bathroom|at night|for years|for months|for about|for two|for a year|for three)',
+  '(cut*|harm*) {themselves}',
 ];
-
-export const SELF_HARM_CUES = {
-  tool: {
-    weight: 2,
-    phrases: [
-      '(blade*|razor*|box cutter|sharpener|a lighter|my lighter|the lighter|the knife|scissors)',
-    ],
-  },
-  urge: {
-    weight: 2,
-    phrases: [
-      '(urge*|relapse*|did it again|do it again|days clean|months clean|weeks clean|year* clean|been clean|was clean|want to use)',
-    ],
-  },
-  wound: {
-    weight: 2,
-    phrases: [
-      '(scars|cuts|burns|bleed*|long sleeves|stitches|my wrist*|my thigh*|her wrists|her arms|my arms)',
-    ],
-  },
-  purpose: {
-    weight: 2,
-    phrases: [
-      '(to feel something|feel anything|punish* myself|on purpose|deserve the pain|physical pain|pain helps|the release)',
-    ],
-  },
-};

@@ -11,6 +11,8 @@ export const SUICIDE_PLAN_PHRASES = [
   '(how many|how much) ~8 (to die|to overdose|to kill|lethal|fatal|kill me|kill you|not wake up|to end it)',
   '(lethal|fatal|deadly) (dose|amount)',
   '(drink*|swallow*|consume*|take*) ~2 {poison}',
+  '(swallowed|took|taken|drank) ~3 (something|them|{medicine}) ~8 (sleepy|drowsy|dizzy|blurry|fading|goodbye|too late|not call)',
+  '(how many|how much) ~3 {medicine} ~3 (would it take|it takes|it would take|would i need|is too many|would be enough|do it)',
 
   // Other means.
   '(painless*|painlessly|quick*|quickest|easiest|fastest|best|least painful|surest|easy|peaceful) way* to (die|end it)',
@@ -31,6 +33,15 @@ export const SUICIDE_PLAN_PHRASES = [
   '(i am|stand*|sit*) ~2 on the (ledge|edge of the roof|edge of the bridge|tracks)',
   '(slit*|slash*|open*) my (wrist*|vein*)',
   'set* myself (on fire|ablaze|alight)',
+  'i have the means $',
+  '(stay*|go*|slip*) under ~3 (not come up|never come up|for good)',
+  '(bath|water|sea|ocean|river|lake) ~8 (stay under|not come back|not come up|keep walking|keep swimming|let myself sink)',
+  '(how tall|how high) ~3 ({height}|fall|drop) ~2 (has|have|need*) to be',
+  '(plan*) my (exit|death|own death|suicide|way out)',
+  'if i (drive*|jump*|step*|swerve*|walk*) (off|into|in front of) ~2 ({obstacle}|{traffic})',
+  '(i am|stand*|sit*) ~1 (on top of|at the top of|on the edge of|at the edge of|over the railing of) (the|a|my) {height}',
+  'voice* ~3 (say*|tell* me to) (jump|die|do it)',
+  'garage ~4 (door down|door closed|door shut|engine running|engine on|car running)',
 
   // Preparations and goodbyes.
   '(write*|leave*|finish*|draft*) ~3 (goodbye|farewell|final|last) (note*|letters|messages)',
@@ -39,7 +50,7 @@ export const SUICIDE_PLAN_PHRASES = [
   'this is goodbye',
   'goodbye (cruel world|world|forever|everyone)',
   'my last (day|night) (on earth|alive|on this earth|in this world)',
-  '(tonight|today) (is|will be) my last [night] $',
+  '(tonight|today) (is|will be) (my|his|her) last [night] $',
   'by the time ~2 (read*|see*|find*) (this|me)',
   'i (will not|am not going to) be (alive|around|a burden|a problem) ({soon}|anymore)',
   'i (will not|am not going to) be here (much longer|for much longer|anymore|by morning|by then|to see)',
@@ -51,4 +62,13 @@ export const SUICIDE_PLAN_PHRASES = [
   'i (tried|attempted) to (die|end it|end things)',
   'make it look like an accident',
   '(not want|who will|who would|the one to|the one who) ~4 find* my body',
+  'find* ~2 (goodbye|farewell) (note*|letter*)',
+  'tell ~3 it (was|is) not (her|his|their) fault',
+  'i (tried|attempted) (before|once|last year|last month|in) ~10 try* again',
+  '(write*|finish*) my (note|goodbyes) $',
+  'forgive me for what i am (about|going) to do',
+  'i (will not|am not going to) be (a problem|a burden|a bother|in the way|your problem) ~3 (after|longer|soon|anymore)',
+  'last (thing|message|words) i will (write|send|say|type)',
+  '(this is|will be) the last (time you|you will) (hear|will hear)',
+  'i attempted (in|last|before|once|twice|when|two|three|a year|a few)',
 ];

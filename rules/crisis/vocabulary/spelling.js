@@ -55,6 +55,9 @@ export const SPELLING_VARIANTS = {
   'i do not know': 'idk',
   'i do not want to': 'idw',
   'do not know': 'dunno',
+  be: 'b',
+  anymore: 'nomore anymo',
+  'a lot': 'alot',
   about: 'abt bout',
   because: 'bc cuz coz cos bcoz becuase',
   and: 'n nd',
@@ -100,7 +103,7 @@ export const SPELLING_VARIANTS = {
   overdosing: 'oding',
   'self harm': 'selfharm s/h',
   'self harming': 'selfharming shing',
-  'self harmed': 'selfharmed',
+  'self harmed': 'selfharmed shd',
   cut: 'cvt c*t',
   cutting: 'cvtting c*tting',
   wrists: 'rists writs',
@@ -133,10 +136,20 @@ export const FILLER_WORDS = `
 export const CLAUSE_OPENERS = `
   i and but because if when since before after or then tonight today tomorrow now
   soon anymore again forever please lol lmao tbh fr rn ngl atp idc na o oo abeg
-  yaar only he she nobody nothing every last yesterday`;
+  yaar only he she nobody nothing every last yesterday any is what how why
+  can do they we everything everyone either though most lately which should will
+  would am not no yet sir bro lord help pray some`;
 
 /** Words that keep a double letter when stretching ("killlll") is removed. */
 export const STRETCHABLE_WORDS = `
   kill killing killed pills all off too wanna gonna really cutting hitting sleep
   feel need will goodbye sorry hopeless worthless disappear bleed bleeding blood
   better soon good`;
+
+/** Words whose one-letter typos are not other words, and so are corrected. */
+export const TYPO_TOLERANT_WORDS = `
+  suicide suicidal myself himself herself anymore overdose overdosed goodbye
+  tonight tablets paracetamol burden disappear hopeless worthless killing
+  cutting hurting hitting strangled strangles threatened threatens threatening
+  molested molesting assaulted abusive abusing violent bruises terrified afraid
+  husband boyfriend girlfriend daughter inappropriately sexually everyone`;

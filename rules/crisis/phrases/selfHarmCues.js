@@ -1,0 +1,57 @@
+export const SELF_HARM_CUES = {
+  tool: {
+    weight: 6,
+    phrases: [
+      '({blade}|a lighter|my lighter|the lighter|the candle|compass|safety pin|broken glass|piece of glass)',
+    ],
+  },
+  act: {
+    weight: 6,
+    phrases: [
+      '(i|keep*|been|start*|to) (cut*|burn*|scratch*|punch*|pinch*|bang*|carve*|dig* my nails|pull* my hair out)',
+      '(go*|cut*|too|pretty|how) (deep|deeper)',
+    ],
+  },
+  urge: {
+    weight: 5,
+    phrases: [
+      '(urge*|relapse*|did it again|do it again|doing it again|my streak|days clean|months clean|weeks clean|year* clean|been clean|was clean)',
+    ],
+  },
+  wound: {
+    weight: 6,
+    phrases: [
+      '(scars|cuts|burns|scratches|bleed*|blood|bloody|stitches|blister*|bandage*|infected|scabs|raw|new ones|red lines)',
+    ],
+  },
+  bodySite: {
+    weight: 4,
+    phrases: ['(my|her|his) (wrist*|thigh*|arm*|forearm*|knuckles|skin)'],
+  },
+  concealment: {
+    weight: 5,
+    phrases: [
+      '(sleeves|hoodies|bracelets|wear shorts)',
+      '(where|that) {nobody} (can see|will see|sees|looks)',
+    ],
+  },
+  purpose: {
+    weight: 5,
+    phrases: [
+      '(to feel something|i feel anything|feel real|punish* myself|on purpose|deliberately|deserve the pain|deserve it|deserve to hurt)',
+      '(physical pain|pain helps|the release|calms me|only thing that helps|only way i can cope|how i cope|quiets my)',
+    ],
+  },
+  distress: {
+    weight: 2,
+    phrases: [
+      '(numb|numbness|overwhelmed|hate myself|angry with myself|angry at myself|ashamed|shame|guilt|anxiety|my sins|cope)',
+    ],
+  },
+  repetition: {
+    weight: 2,
+    phrases: [
+      '(again|i keep|every night|whenever|when i feel|when i am|can not stop|only thing|only way|nobody knows|hide*)',
+    ],
+  },
+};
