@@ -31,7 +31,7 @@ function normalizeReference(text) {
     .replace(VERSE_SEGMENT_PATTERN, '')
     .replace(/\b(?:chapter|verses?)\b/g, ' ')
     .replace(/\s+/g, ' ')
-    .replace(/^[ (]+|[ .,:;)–—-]+$/g, '')
+    .replace(/^[ (]+|[ .,:;()–—-]+$/g, '')
     .replace(/(?<=\d) ?(?:[-–—]|to) ?(?=\d)/g, '-')
     .replace(/(?<=\d)(?: ?(?:[:.]|vv?\.?) ?| )(?=\d)/g, ':');
 }

@@ -15,8 +15,8 @@ function findPhraseIndexes(verseTerms, phrase) {
 // ("the", "of") are not marked.
 function findMatchedIndexes(verseWords, verseStems, clauses) {
   const phraseIndexes = findPhraseIndexes(
-    verseWords,
-    clauses.flatMap(({words}) => words),
+    verseStems,
+    clauses.flatMap(({stems}) => stems),
   );
   if (clauses.length > 1 && phraseIndexes.length > 0) {
     return phraseIndexes;
