@@ -14,21 +14,23 @@ import {RootNavigator} from './navigation/RootNavigator.js';
 import {AppLockGate} from './pages/AppLock/AppLockGate.js';
 import {Startup} from './pages/Startup.js';
 
-function Screens() {
+export function AppProviders({dataLayer, children}) {
   return (
-    <NavigationRoot>
-      <OverlayGroupProvider>
-        <AppLockProvider>
-          <ToastProvider>
-            <CrisisPanelProvider>
-              <AppLockGate>
-                <RootNavigator />
-              </AppLockGate>
-            </CrisisPanelProvider>
-          </ToastProvider>
-        </AppLockProvider>
-      </OverlayGroupProvider>
-    </NavigationRoot>
+    <DataLayerContext value={dataLayer}>
+      <SessionProvider>
+        <PreferencesProvider>
+          <NavigationRoot>
+            <OverlayGroupProvider>
+              <AppLockProvider>
+                <ToastProvider>
+                  <CrisisPanelProvider>{children}</CrisisPanelProvider>
+                </ToastProvider>
+              </AppLockProvider>
+            </OverlayGroupProvider>
+          </NavigationRoot>
+        </PreferencesProvider>
+      </SessionProvider>
+    </DataLayerContext>
   );
 }
 
@@ -48,15 +50,13 @@ export function App({apiUrl, services}) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         {dataLayer ? (
-          <DataLayerContext value={dataLayer}>
-            <SessionProvider>
-              <PreferencesProvider>
-                <ErrorBoundary fallbackRender={renderCrash}>
-                  <Screens />
-                </ErrorBoundary>
-              </PreferencesProvider>
-            </SessionProvider>
-          </DataLayerContext>
+          <ErrorBoundary fallbackRender={renderCrash}>
+            <AppProviders dataLayer={dataLayer}>
+              <AppLockGate>
+                <RootNavigator />
+              </AppLockGate>
+            </AppProviders>
+          </ErrorBoundary>
         ) : (
           <Startup services={services} error={error} onRetry={retryLoad} />
         )}

@@ -52,6 +52,7 @@ export function Sheet({title, onClose, testID, children, ...frameProps}) {
   return (
     <SheetFrame
       gestureEnabled
+      defaultOverlayOpacity={0.5}
       containerStyle={styles.sheet}
       indicatorStyle={styles.indicator}
       onClose={onClose}
@@ -84,7 +85,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: SPACING.lg,
     maxWidth: CONTENT_COLUMN.maxWidth,
   },
-  indicator: {backgroundColor: colors.line, height: 4, marginTop: SPACING.sm},
+  indicator: {
+    backgroundColor: colors.line,
+    height: 4,
+    marginTop: SPACING.sm,
+    width: 40,
+  },
   header: {
     alignItems: 'center',
     flexDirection: 'row',
