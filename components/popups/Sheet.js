@@ -45,15 +45,28 @@ export function SheetFrame({
   );
 }
 
-/** A `SheetFrame` with a title, a close button and scrolling content. */
-export function Sheet({title, onClose, testID, children, ...frameProps}) {
+/**
+ * A `SheetFrame` with a title, a close button and scrolling content. A sheet
+ * with its own list passes `isScrollable={false}`, and gets a fixed height.
+ */
+export function Sheet({
+  title,
+  isScrollable = true,
+  onClose,
+  testID,
+  children,
+  ...frameProps
+}) {
   const styles = useStyles();
 
   return (
     <SheetFrame
       gestureEnabled
       defaultOverlayOpacity={0.5}
-      containerStyle={styles.sheet}
+      containerStyle={{
+        ...styles.sheet,
+        ...(!isScrollable && styles.fixedHeight),
+      }}
       indicatorStyle={styles.indicator}
       onClose={onClose}
       testID={testID}
@@ -69,11 +82,15 @@ export function Sheet({title, onClose, testID, children, ...frameProps}) {
           testID={`${testID}.close`}
         />
       </View>
-      <ScrollView
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled">
-        {children}
-      </ScrollView>
+      {isScrollable ? (
+        <ScrollView
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
     </SheetFrame>
   );
 }
@@ -85,6 +102,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: SPACING.lg,
     maxWidth: CONTENT_COLUMN.maxWidth,
   },
+  fixedHeight: {height: '90%'},
   indicator: {
     backgroundColor: colors.line,
     height: 4,
