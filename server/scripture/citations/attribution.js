@@ -1,61 +1,29 @@
 import {
+  ARCHAIC,
+  CITING,
+  CONNECTOR,
+  DENIAL_AFTER,
+  DENIAL_BEFORE,
+  DIRECT_LEAD_IN,
+  DIRECT_LEAD_OUT,
+  FOLLOWING_SOURCE,
+  NEW_CLAUSE,
+  PERSONAL_CUES,
+  PRONOUN_LEAD_IN,
+  REFERENCE_LISTS,
+  RETELLING,
+  SCRIPTURE_CUES,
+} from './cues.js';
+import {
   findPreviousSentence,
   findSentenceEnd,
   findSentenceStart,
 } from './sentences.js';
-import {QUOTATION_MASK, REFERENCE_MASK, matchAt} from './spans.js';
-import {
-  ARCHAIC_WORD,
-  CITING_VERB,
-  DENIAL,
-  PERSONAL_SPEECH_CUE,
-  SCRIPTURE_SOURCE,
-  SCRIPTURE_SPEAKER,
-} from './vocabulary.js';
+import {QUOTATION_MASK, matchAt} from './spans.js';
 
 // An attribution is the list of references at which a quotation must be found.
 // It is empty for Scripture in general, and null for anybody else's words.
 
-const REFERENCE_LIST = `${REFERENCE_MASK}(?:${REFERENCE_MASK}|(?:[,;] ?|,? (?:and|or) )${REFERENCE_MASK})*`;
-const SPEAKER_CUE = `${SCRIPTURE_SPEAKER}(?:,? [\\w’']+){0,3}?,? ${CITING_VERB}|${SCRIPTURE_SPEAKER}['’]s? (?:own )?(?:words?|promise|command|answer|advice|counsel|invitation|prayer|teaching|reply)|(?:words? of|according to) (?:the )?${SCRIPTURE_SPEAKER}|biblical \\w+`;
-const SCRIPTURE_CUE = `${REFERENCE_MASK}+|\\b(?:${SCRIPTURE_SOURCE}|${SPEAKER_CUE})\\b`;
-
-const SCRIPTURE_CUES = new RegExp(SCRIPTURE_CUE, 'gi');
-const PERSONAL_CUES = new RegExp(
-  `\\b${PERSONAL_SPEECH_CUE}\\b|(?:spirit of|inspired by|based on) ${REFERENCE_MASK}+[,:]`,
-  'gi',
-);
-const REFERENCE_LISTS = new RegExp(REFERENCE_LIST, 'g');
-const DENIAL_BEFORE = new RegExp(
-  `${DENIAL}(?: (?!but|and)\\w+){0,5}[,:]?$`,
-  'i',
-);
-const DENIAL_AFTER = new RegExp(`^,?(?: [\\w’']+,?){0,6}? ?\\w*${DENIAL}`, 'i');
-const DIRECT_LEAD_IN = new RegExp(
-  `(?:\\b${CITING_VERB}(?: us| you)?,?|written,?|${REFERENCE_MASK} ?[,(—–-]?|:)$`,
-  'i',
-);
-const DIRECT_LEAD_OUT = new RegExp(
-  `^[ ,(—–-]*(?:(?:as|so|in|from|the|is|comes|${CITING_VERB}) ){0,3}(?:${SCRIPTURE_CUE}|${SCRIPTURE_SPEAKER}\\b)`,
-  'i',
-);
-const CONNECTOR = new RegExp(
-  `^[\\s,;.]*(?:and|or|but|then|and then|and also|and again)?(?: ?${CITING_VERB})?[\\s,:]*$`,
-  'i',
-);
-const PRONOUN_LEAD_IN = new RegExp(
-  `\\b(?:it|he|there|she|they)(?: \\w+){0,2} (?:${CITING_VERB}|goes on|begins|ends|opens|closes)\\b`,
-  'i',
-);
-const FOLLOWING_SOURCE = new RegExp(
-  `\\s+(?:that|this|those words|these words|it|so)(?:['’]s| is| are| comes?| says)(?: from| in| found in| what| how)? (?:the )?(?:${SCRIPTURE_CUE})`,
-  'iy',
-);
-const RETELLING =
-  /\b(?:when|if|after) (?!jesus|god|christ|scripture)\w+ (?:says|said),?$/i;
-const NEW_CLAUSE = /, (?:so|but|yet)$/;
-const CITING = new RegExp(`\\b${CITING_VERB}\\b`, 'i');
-const ARCHAIC = new RegExp(`\\b${ARCHAIC_WORD}\\b`, 'i');
 const MAX_TERM_WORD_COUNT = 2;
 
 export function hasArchaicWording(words) {
@@ -141,7 +109,8 @@ function attributeQuotation(document, quotation, previous) {
   const context = describeContext(document, quotation, previous);
   const {leadIn, leadInStart, leadOut} = context;
   const scriptureCueEnd = findLastMatchEnd(leadIn, SCRIPTURE_CUES);
-  const isPersonal = findLastMatchEnd(leadIn, PERSONAL_CUES) > scriptureCueEnd;
+  const isPersonal =
+    findLastMatchEnd(leadIn, PERSONAL_CUES) >= Math.max(scriptureCueEnd, 0);
   // Suggested words may mention a passage: Try "Can we read Psalm 23?"
   if (ownReferences.length > 0 && (quotation.hasCitation || !isPersonal)) {
     return ownReferences;

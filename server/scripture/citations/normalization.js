@@ -2,9 +2,9 @@ import MarkdownIt from 'markdown-it';
 
 const {unescapeAll} = new MarkdownIt().utils;
 
-// Format and private-use characters, except the joiner inside an emoji.
+// Control, format and private-use characters, except the joiner inside an emoji.
 const INVISIBLE_CHARACTERS =
-  /(?!\u200d\p{Extended_Pictographic})[\p{Cf}\p{Co}\r]/gu;
+  /(?![\n\t]|\u200d\p{Extended_Pictographic})[\p{Cc}\p{Cf}\p{Co}\p{Cs}]/gu;
 const IGNORED_CHARACTERS = /[*_`\p{M}]/gu;
 const LOOKALIKES = 'АВЕКМНОРСТХЅІЈаеорсухѕіјһΑΒΕΖΗΙΚΜΝΟΡΤΥΧοινα∶꞉ː։−';
 const LOOKALIKE_TARGETS = 'ABEKMHOPCTXSIJaeopcyxsijhABEZHIKMNOPTYXoiva::::-';

@@ -97,13 +97,13 @@ export const PERSONAL_SPEECH_CUE = joinAlternatives(`
   (?:tell|ask|text|remind|say_to)(?:ing)?_(?:him|her|them|yourself|god|someone|your_[a-z]+)
   (?<=^|[,;:]_|\\b(?:and|or|then|to|just|simply|perhaps|maybe|can|could|might|may|we|people)_)(?:say|ask|try|swap|replace|admit)
   you(?:_[a-z]+){0,2}_(?:think|feel|felt|believe)(?:_like|_that)?(?=[,:]?$)
-  sounds?_like (?:might|could)_be(?=[,:]?$) (?:told|asked|texted)_you(?=,?$)
+  sounds?_like (?:might|could)_be(?=[,:]?$)
   (?:if|when)_(?:she|they)_(?:says?|said) if_he_says
   something_(?:like|as_simple_as) (?:start|begin|open)_with instead_of
   rather_than (?:thoughts?|feelings?|lie|voice|label|excuse|habit)(?:_(?:that|of|like|says))*(?=[,:]?_?$)
   (?:your|a_simple|a_short|own)_(?:prayer|words|question|sentence)
   (?:prayer|question|sentence|apology|phrase)_(?:like|such_as)
-  your_(?!bible|lord|god|savio)[a-z]+(?:_[a-z]+)?_(?:says|said|tells|told) (?:lesson|plan|hymn|titled)(?=,?_?$)
+  your_(?!bible|lord|god|savio|heavenly)[a-z]+(?:_[a-z]+)?_(?:says|said|tells|told) (?:lesson|plan|hymn|titled)(?=,?_?$)
 `);
 
 /** Says that some words are not Scripture. */

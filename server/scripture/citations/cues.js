@@ -1,0 +1,55 @@
+import {REFERENCE_MASK} from './spans.js';
+import {
+  ARCHAIC_WORD,
+  CITING_VERB,
+  DENIAL,
+  PERSONAL_SPEECH_CUE,
+  SCRIPTURE_SOURCE,
+  SCRIPTURE_SPEAKER,
+} from './vocabulary.js';
+
+// Patterns for the masked text before (lead-in) and after (lead-out) a quotation.
+
+const REFERENCE_LIST = `${REFERENCE_MASK}(?:${REFERENCE_MASK}|(?:[,;] ?|,? (?:and|or) )${REFERENCE_MASK})*`;
+const SPEAKER_CUE = `${SCRIPTURE_SPEAKER}(?:,? [\\w’']+){0,3}?,? ${CITING_VERB}|${SCRIPTURE_SPEAKER}['’]s? (?:own )?(?:words?|promise|command|answer|advice|counsel|invitation|prayer|teaching|reply)|(?:words? of|according to) (?:the )?${SCRIPTURE_SPEAKER}|biblical \\w+`;
+const SCRIPTURE_CUE = `${REFERENCE_MASK}+|\\b(?:${SCRIPTURE_SOURCE}|${SPEAKER_CUE})\\b`;
+
+export const SCRIPTURE_CUES = new RegExp(SCRIPTURE_CUE, 'gi');
+export const PERSONAL_CUES = new RegExp(
+  `\\b${PERSONAL_SPEECH_CUE}\\b|(?:spirit of|inspired by|based on) ${REFERENCE_MASK}+[,:]`,
+  'gi',
+);
+export const REFERENCE_LISTS = new RegExp(REFERENCE_LIST, 'g');
+export const DENIAL_BEFORE = new RegExp(
+  `${DENIAL}(?: (?!but|and)\\w+){0,5}[,:]?$`,
+  'i',
+);
+export const DENIAL_AFTER = new RegExp(
+  `^,?(?: [\\w’']+,?){0,6}? ?\\w*${DENIAL}`,
+  'i',
+);
+export const DIRECT_LEAD_IN = new RegExp(
+  `(?:\\b${CITING_VERB}(?: us| you)?,?|written,?|${REFERENCE_MASK} ?[,(—–-]?|:)$`,
+  'i',
+);
+export const DIRECT_LEAD_OUT = new RegExp(
+  `^[ ,(—–-]*(?:(?:as|so|in|from|the|is|comes|${CITING_VERB}) ){0,3}(?:${SCRIPTURE_CUE}|${SCRIPTURE_SPEAKER}\\b)`,
+  'i',
+);
+export const CONNECTOR = new RegExp(
+  `^[\\s,;.]*(?:and|or|but|then|and then|and also|and again)?(?: ?${CITING_VERB})?[\\s,:]*$`,
+  'i',
+);
+export const PRONOUN_LEAD_IN = new RegExp(
+  `\\b(?:it|he|there|she|they)(?: \\w+){0,2} (?:${CITING_VERB}|goes on|begins|ends|opens|closes)\\b`,
+  'i',
+);
+export const FOLLOWING_SOURCE = new RegExp(
+  `\\s+(?:that|this|those words|these words|it|so)(?:['’]s| is| are| comes?| says)(?: from| in| found in| what| how)? (?:the )?(?:${SCRIPTURE_CUE})`,
+  'iy',
+);
+export const RETELLING =
+  /\b(?:when|if|after) (?!jesus|god|christ|scripture)\w+ (?:says|said),?$/i;
+export const NEW_CLAUSE = /, (?:so|but|yet)$/;
+export const CITING = new RegExp(`\\b${CITING_VERB}\\b`, 'i');
+export const ARCHAIC = new RegExp(`\\b${ARCHAIC_WORD}\\b`, 'i');
