@@ -105,6 +105,52 @@ CREATE TABLE "circle_sent_requests" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"topic_type" text NOT NULL,
+	"topic_ref" text,
+	"dimension" text NOT NULL,
+	"title" text,
+	"preview" text DEFAULT '' NOT NULL,
+	"crisis_flag" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "companion_daily_usage" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"day" date NOT NULL,
+	"reply_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reply_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"citations" json NOT NULL,
+	"reason" text NOT NULL,
+	"reported_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "conversation_turns" (
+	"conversation_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "conversation_turns_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"text" text NOT NULL,
+	"has_consent" boolean NOT NULL,
+	"crisis" boolean DEFAULT false NOT NULL,
+	"crisis_kind" text,
+	"reply_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"reply" json,
+	"failure" text,
+	"is_reported" boolean DEFAULT false NOT NULL,
+	"locked_until" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "conversation_turns_conversation_id_id_pk" PRIMARY KEY("conversation_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "content_ledger" (
 	"kind" text NOT NULL,
 	"key" text NOT NULL,
@@ -166,6 +212,11 @@ ALTER TABLE "circle_contacts" ADD CONSTRAINT "circle_contacts_link_id_circle_lin
 ALTER TABLE "circle_links" ADD CONSTRAINT "circle_links_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "circle_links" ADD CONSTRAINT "circle_links_addressee_id_users_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "circle_sent_requests" ADD CONSTRAINT "circle_sent_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "companion_daily_usage" ADD CONSTRAINT "companion_daily_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_reports" ADD CONSTRAINT "reply_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversation_turns" ADD CONSTRAINT "conversation_turns_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversation_turns" ADD CONSTRAINT "conversation_turns_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chapters" ADD CONSTRAINT "chapters_translation_id_translations_id_fk" FOREIGN KEY ("translation_id") REFERENCES "public"."translations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_confirmed_phone_unique" ON "users" USING btree ("phone") WHERE phone_confirmed;--> statement-breakpoint
@@ -182,5 +233,9 @@ CREATE INDEX "circle_links_addressee_index" ON "circle_links" USING btree ("addr
 CREATE UNIQUE INDEX "circle_links_open_pair_unique" ON "circle_links" USING btree (least(requester_id, addressee_id),greatest(requester_id, addressee_id)) WHERE status in ('pending', 'accepted');--> statement-breakpoint
 CREATE UNIQUE INDEX "circle_sent_requests_unique" ON "circle_sent_requests" USING btree ("user_id","username");--> statement-breakpoint
 CREATE INDEX "circle_sent_requests_username_index" ON "circle_sent_requests" USING btree ("username");--> statement-breakpoint
+CREATE INDEX "conversations_user_index" ON "conversations" USING btree ("user_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "reply_reports_user_index" ON "reply_reports" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "conversation_turns_order_index" ON "conversation_turns" USING btree ("conversation_id","sequence");--> statement-breakpoint
+CREATE INDEX "conversation_turns_user_index" ON "conversation_turns" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "rate_limits_expire_index" ON "rate_limits" USING btree ("expire");--> statement-breakpoint
 CREATE INDEX "providers_country_index" ON "providers" USING btree ("country","position");
