@@ -1,5 +1,6 @@
 import {ScrollView, StyleSheet, useColorScheme} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
+import {BundledHelp} from '../components/crisis/BundledHelp.js';
 import {WovenMark} from '../components/graphics/WovenMark.js';
 import {ErrorState} from '../components/states/ErrorState.js';
 import {getText} from '../logic/localization/index.js';
@@ -7,7 +8,7 @@ import {PAGE_CONTENT} from '../styles/metrics.js';
 import {ThemeContext, THEMES} from '../styles/theme.js';
 
 /** Shown until the on-device store is open, or when it cannot be opened. */
-export function Startup({error, onRetry}) {
+export function Startup({services, error, onRetry}) {
   const theme = THEMES[useColorScheme()] ?? THEMES.light;
 
   return (
@@ -17,11 +18,14 @@ export function Startup({error, onRetry}) {
         testID="startup">
         <ScrollView contentContainerStyle={styles.content}>
           {error ? (
-            <ErrorState
-              title={getText('common.startup.title')}
-              error={error}
-              onRetry={onRetry}
-            />
+            <>
+              <ErrorState
+                title={getText('common.startup.title')}
+                error={error}
+                onRetry={onRetry}
+              />
+              <BundledHelp services={services} />
+            </>
           ) : (
             <WovenMark style={styles.mark} />
           )}

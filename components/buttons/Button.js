@@ -12,6 +12,8 @@ const VARIANTS = {
   danger: {fill: 'urgent', border: 'urgent', content: 'onUrgent'},
   dangerText: {content: 'error'},
   onHero: {fill: 'onHero', border: 'onHero', content: 'hero'},
+  onUrgent: {fill: 'onUrgent', border: 'onUrgent', content: 'urgent'},
+  onUrgentOutline: {fill: 'urgent', border: 'onUrgent', content: 'onUrgent'},
 };
 
 /** `isCompact` draws a pill for use inside a row. */

@@ -1,13 +1,108 @@
+import {useState} from 'react';
+import {useServices} from '../../logic/app/dataLayerContext.js';
+import {useHelpLines, useHomeCountry} from '../../logic/crisis/helpLines.js';
+import {useDialer} from '../../logic/crisis/useDialer.js';
+import {useQuickExit} from '../../logic/crisis/useQuickExit.js';
 import {getText} from '../../logic/localization/index.js';
-import {Sheet} from '../popups/Sheet.js';
+import {CONTENT_COLUMN, SPACING} from '../../styles/metrics.js';
+import {createThemedStyles, useTheme} from '../../styles/theme.js';
+import {Chip} from '../buttons/Chip.js';
+import {IconButton} from '../buttons/IconButton.js';
+import {CountryList} from '../inputs/CountryList.js';
+import {Column, Row} from '../layout/Flex.js';
+import {SheetFrame} from '../popups/Sheet.js';
+import {Notice} from '../states/Notice.js';
+import {EmergencyCall} from './EmergencyCall.js';
+import {PanelContent} from './PanelContent.js';
 
-export function CrisisPanel({onClose}) {
+// The backdrop only extends the panel behind the status bar and across a tablet.
+const BACKDROP_PROPS = {'aria-hidden': true, disabled: true};
+
+/** `kind` is the detected kind of crisis, or null if the member opened the panel. */
+export function CrisisPanel({kind, onClose}) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const [country, setCountry] = useState(useHomeCountry());
+  const [isChoosingCountry, setIsChoosingCountry] = useState(false);
+  const {items, emergencyNumber} = useHelpLines(country);
+  const dialer = useDialer(useServices().dialer);
+  const leaveQuickly = useQuickExit(onClose);
+
+  function selectCountry(code) {
+    setCountry(code);
+    setIsChoosingCountry(false);
+  }
+
   return (
-    <Sheet
+    <SheetFrame
       isUrgent
-      title={getText('common.getHelp')}
+      containerStyle={styles.panel}
+      overlayColor={colors.card}
+      defaultOverlayOpacity={1}
+      backdropProps={BACKDROP_PROPS}
       onClose={onClose}
-      testID="crisisPanel"
-    />
+      testID="crisisPanel">
+      <Row justify="space-between" style={styles.header}>
+        {isChoosingCountry ? (
+          <IconButton
+            icon="arrow-back"
+            label={getText('common.back')}
+            onPress={() => setIsChoosingCountry(false)}
+            testID="crisisPanel.back"
+          />
+        ) : (
+          <IconButton
+            icon="close"
+            label={getText('common.close')}
+            onPress={onClose}
+            testID="crisisPanel.close"
+          />
+        )}
+        <Chip
+          icon="logout"
+          label={getText('crisis.leaveQuickly')}
+          onPress={leaveQuickly}
+          testID="crisisPanel.leaveQuickly"
+        />
+      </Row>
+      {isChoosingCountry ? (
+        <CountryList
+          value={country}
+          onSelect={selectCountry}
+          testID="crisisPanel.countries"
+        />
+      ) : (
+        <PanelContent
+          kind={kind}
+          country={country}
+          helpLines={items}
+          dialer={dialer}
+          onChangeCountry={() => setIsChoosingCountry(true)}
+        />
+      )}
+      <Column gap="sm" style={styles.footer}>
+        <Notice isError message={dialer.errorMessage} />
+        <EmergencyCall emergencyNumber={emergencyNumber} dialer={dialer} />
+      </Column>
+    </SheetFrame>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: {
+    backgroundColor: colors.card,
+    height: '100%',
+    maxWidth: CONTENT_COLUMN.maxWidth,
+  },
+  header: {
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  footer: {
+    borderTopColor: colors.track,
+    borderTopWidth: 1,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+}));

@@ -1,4 +1,5 @@
 import {useCircleSync} from '../circle/useCircleSync.js';
+import {useHelpLineSync} from '../crisis/helpLines.js';
 import {usePlanSync} from '../learn/usePlanSync.js';
 import {useGameSync} from '../play/useGameSync.js';
 import {useAnnotationSync} from '../reader/useAnnotationSync.js';
@@ -11,5 +12,6 @@ export function BackgroundSync() {
   usePlanSync();
   useGameSync();
   useCircleSync();
+  useHelpLineSync();
   return null;
 }

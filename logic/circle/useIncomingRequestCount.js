@@ -1,3 +1,6 @@
+import {useCircleQuery} from './useCircle.js';
+
 export function useIncomingRequestCount() {
-  return 0;
+  const {data} = useCircleQuery({select: (circle) => circle.incoming.length});
+  return data ?? 0;
 }

@@ -3,7 +3,7 @@ import {phoneSchema, usernameSchema} from '../accounts/fields.js';
 import {idSchema} from '../schemas.js';
 
 // `*` and `#` are refused: the contact's dialer would run them as a service code.
-export const sharedPhoneSchema = phoneSchema.refine(
+const sharedPhoneSchema = phoneSchema.refine(
   (text) => /^\+?\d{5,15}$/.test(text.replace(/[\s()./-]/g, '')),
   'Enter the number in digits, such as +44 7400 123456.',
 );
@@ -21,3 +21,5 @@ export const alertInputSchema = z.object({
   id: idSchema.optional(),
   connectionId: idSchema,
 });
+
+export const numberSharingSchema = z.object({sharedPhone: sharedPhoneSchema});

@@ -1,0 +1,84 @@
+import {listPanelContacts} from '@threefold/rules/circle/alerts.js';
+import {useState} from 'react';
+import {useAlertSender} from '../../logic/circle/useAlertSender.js';
+import {useCircleQuery} from '../../logic/circle/useCircle.js';
+import {getText} from '../../logic/localization/index.js';
+import {Button} from '../buttons/Button.js';
+import {AlertButton, AlertStatus} from '../circle/AlertControls.js';
+import {Avatar} from '../circle/Avatar.js';
+import {ActionRow} from '../layout/ActionRow.js';
+import {Section} from '../layout/Section.js';
+import {CallButton} from './CallButton.js';
+import {PanelTile} from './PanelTile.js';
+
+const FOLDED_CONTACT_COUNT = 2;
+// Shorter than the background poll, since the member may be waiting for "seen".
+const POLL_INTERVAL_MS = 15_000;
+
+function PanelContact({contact, dialer}) {
+  const sender = useAlertSender(contact);
+  const {displayName, phone} = contact;
+
+  return (
+    <PanelTile testID="crisisPanel.contact">
+      <ActionRow leading={<Avatar name={displayName} />} title={displayName}>
+        <AlertButton
+          isCompact
+          contact={contact}
+          sender={sender}
+          testID="crisisPanel.contact.alert"
+        />
+        {Boolean(phone) && (
+          <CallButton
+            isCompact
+            name={displayName}
+            number={phone}
+            dialer={dialer}
+            testID="crisisPanel.contact.call"
+          />
+        )}
+      </ActionRow>
+      <AlertStatus sender={sender} />
+    </PanelTile>
+  );
+}
+
+/** The member's Circle, folded so that the help lines below it stay in view. */
+export function PanelContacts({dialer}) {
+  const [isFolded, setIsFolded] = useState(true);
+  const {data} = useCircleQuery({
+    refetchInterval: POLL_INTERVAL_MS,
+    staleTime: 0,
+  });
+  const contacts = listPanelContacts(data?.connections ?? []);
+  if (contacts.length === 0) {
+    return null;
+  }
+  const shownContacts = isFolded
+    ? contacts.slice(0, FOLDED_CONTACT_COUNT)
+    : contacts;
+  const foldedCount = contacts.length - FOLDED_CONTACT_COUNT;
+
+  return (
+    <Section title={getText('crisis.circleTitle')} testID="crisisPanel.circle">
+      {shownContacts.map((contact) => (
+        <PanelContact key={contact.id} contact={contact} dialer={dialer} />
+      ))}
+      {foldedCount > 0 && (
+        <Button
+          isCompact
+          variant="text"
+          icon={isFolded ? 'expand-more' : 'expand-less'}
+          label={
+            isFolded
+              ? getText('crisis.showMoreContacts', {count: foldedCount})
+              : getText('crisis.showFewerContacts')
+          }
+          aria-expanded={!isFolded}
+          onPress={() => setIsFolded(!isFolded)}
+          testID="crisisPanel.toggleContacts"
+        />
+      )}
+    </Section>
+  );
+}

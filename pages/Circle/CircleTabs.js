@@ -1,0 +1,85 @@
+import {View} from 'react-native';
+import {Touchable} from '../../components/buttons/Touchable.js';
+import {AppText} from '../../components/text/AppText.js';
+import {useIncomingRequestCount} from '../../logic/circle/useIncomingRequestCount.js';
+import {getText} from '../../logic/localization/index.js';
+import {CONTENT_COLUMN, PILL_RADIUS, SPACING} from '../../styles/metrics.js';
+import {createThemedStyles} from '../../styles/theme.js';
+
+const TABS = ['connections', 'incoming', 'sent'];
+
+function CircleTab({tab, badgeCount, isSelected, onPress}) {
+  const styles = useStyles();
+  const label = getText(`circle.tabs.${tab}`);
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={
+        badgeCount > 0
+          ? getText('common.tabs.withBadge', {label, count: badgeCount})
+          : label
+      }
+      onPress={onPress}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+      testID={`circle.tabs.${tab}`}>
+      <AppText
+        variant="label"
+        color={isSelected ? 'teal' : 'muted'}
+        maxFontSizeMultiplier={1.3}>
+        {label}
+      </AppText>
+      {badgeCount > 0 && (
+        <View style={styles.badge}>
+          <AppText variant="small" color="onUrgent" allowFontScaling={false}>
+            {badgeCount}
+          </AppText>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+export function CircleTabs({selectedTab, onSelect}) {
+  const styles = useStyles();
+  const incomingCount = useIncomingRequestCount();
+
+  return (
+    <View style={styles.bar}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map((tab) => (
+          <CircleTab
+            key={tab}
+            tab={tab}
+            badgeCount={tab === 'incoming' ? incomingCount : 0}
+            isSelected={tab === selectedTab}
+            onPress={() => onSelect(tab)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {backgroundColor: colors.bar},
+  tabs: {...CONTENT_COLUMN, flexDirection: 'row'},
+  tab: {
+    alignItems: 'center',
+    borderBottomColor: colors.bar,
+    borderBottomWidth: 3,
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: SPACING.xs,
+    justifyContent: 'center',
+  },
+  selectedTab: {borderBottomColor: colors.teal},
+  badge: {
+    alignItems: 'center',
+    backgroundColor: colors.urgent,
+    borderRadius: PILL_RADIUS,
+    minWidth: 18,
+    paddingHorizontal: SPACING.xs,
+  },
+}));
