@@ -8,8 +8,8 @@ import {CONTENT_COLUMN, SPACING} from '../../styles/metrics.js';
 import {createThemedStyles, useTheme} from '../../styles/theme.js';
 import {Chip} from '../buttons/Chip.js';
 import {IconButton} from '../buttons/IconButton.js';
-import {CountryList} from '../inputs/CountryList.js';
 import {Column, Row} from '../layout/Flex.js';
+import {CountryPickerSheet} from '../popups/CountryPickerSheet.js';
 import {SheetFrame} from '../popups/Sheet.js';
 import {Notice} from '../states/Notice.js';
 import {EmergencyCall} from './EmergencyCall.js';
@@ -28,11 +28,6 @@ export function CrisisPanel({kind, onClose}) {
   const dialer = useDialer(useServices().dialer);
   const leaveQuickly = useQuickExit(onClose);
 
-  function selectCountry(code) {
-    setCountry(code);
-    setIsChoosingCountry(false);
-  }
-
   return (
     <SheetFrame
       isUrgent
@@ -43,21 +38,12 @@ export function CrisisPanel({kind, onClose}) {
       onClose={onClose}
       testID="crisisPanel">
       <Row justify="space-between" style={styles.header}>
-        {isChoosingCountry ? (
-          <IconButton
-            icon="arrow-back"
-            label={getText('common.back')}
-            onPress={() => setIsChoosingCountry(false)}
-            testID="crisisPanel.back"
-          />
-        ) : (
-          <IconButton
-            icon="close"
-            label={getText('common.close')}
-            onPress={onClose}
-            testID="crisisPanel.close"
-          />
-        )}
+        <IconButton
+          icon="close"
+          label={getText('common.close')}
+          onPress={onClose}
+          testID="crisisPanel.close"
+        />
         <Chip
           icon="logout"
           label={getText('crisis.leaveQuickly')}
@@ -65,25 +51,25 @@ export function CrisisPanel({kind, onClose}) {
           testID="crisisPanel.leaveQuickly"
         />
       </Row>
-      {isChoosingCountry ? (
-        <CountryList
-          value={country}
-          onSelect={selectCountry}
-          testID="crisisPanel.countries"
-        />
-      ) : (
-        <PanelContent
-          kind={kind}
-          country={country}
-          helpLines={items}
-          dialer={dialer}
-          onChangeCountry={() => setIsChoosingCountry(true)}
-        />
-      )}
+
+      <PanelContent
+        kind={kind}
+        country={country}
+        helpLines={items}
+        dialer={dialer}
+        onChangeCountry={() => setIsChoosingCountry(true)}
+      />
       <Column gap="sm" style={styles.footer}>
         <Notice isError message={dialer.errorMessage} />
         <EmergencyCall emergencyNumber={emergencyNumber} dialer={dialer} />
       </Column>
+      {isChoosingCountry && (
+        <CountryPickerSheet
+          value={country}
+          onSelect={setCountry}
+          onClose={() => setIsChoosingCountry(false)}
+        />
+      )}
     </SheetFrame>
   );
 }

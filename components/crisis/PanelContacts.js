@@ -1,5 +1,6 @@
 import {listPanelContacts} from '@threefold/rules/circle/alerts.js';
 import {useState} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {useAlertSender} from '../../logic/circle/useAlertSender.js';
 import {useCircleQuery} from '../../logic/circle/useCircle.js';
 import {getText} from '../../logic/localization/index.js';
@@ -11,9 +12,14 @@ import {Section} from '../layout/Section.js';
 import {CallButton} from './CallButton.js';
 import {PanelTile} from './PanelTile.js';
 
-const FOLDED_CONTACT_COUNT = 2;
+const MIN_HEIGHT_FOR_TWO_CONTACTS = 760;
 // Shorter than the background poll, since the member may be waiting for "seen".
 const POLL_INTERVAL_MS = 15_000;
+
+function useFoldedContactLimit() {
+  const {height, fontScale} = useWindowDimensions();
+  return height / fontScale >= MIN_HEIGHT_FOR_TWO_CONTACTS ? 2 : 1;
+}
 
 function PanelContact({contact, dialer}) {
   const sender = useAlertSender(contact);
@@ -46,6 +52,7 @@ function PanelContact({contact, dialer}) {
 /** The member's Circle, folded so that the help lines below it stay in view. */
 export function PanelContacts({dialer}) {
   const [isFolded, setIsFolded] = useState(true);
+  const contactLimit = useFoldedContactLimit();
   const {data} = useCircleQuery({
     refetchInterval: POLL_INTERVAL_MS,
     staleTime: 0,
@@ -54,10 +61,8 @@ export function PanelContacts({dialer}) {
   if (contacts.length === 0) {
     return null;
   }
-  const shownContacts = isFolded
-    ? contacts.slice(0, FOLDED_CONTACT_COUNT)
-    : contacts;
-  const foldedCount = contacts.length - FOLDED_CONTACT_COUNT;
+  const shownContacts = isFolded ? contacts.slice(0, contactLimit) : contacts;
+  const foldedCount = contacts.length - contactLimit;
 
   return (
     <Section title={getText('crisis.circleTitle')} testID="crisisPanel.circle">

@@ -1,12 +1,16 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {AppText} from '../text/AppText.js';
 import {Column, Row} from './Flex.js';
 
+const MIN_DESCRIPTION_WIDTH = 120;
+
 /** A title with buttons (`children`) that wrap below it when space is short. */
 export function ActionRow({leading, title, subtitle, children}) {
+  const flexBasis = MIN_DESCRIPTION_WIDTH * useWindowDimensions().fontScale;
+
   return (
     <Row isWrapping gap="sm" justify="flex-end">
-      <Row style={styles.description}>
+      <Row style={[styles.description, {flexBasis}]}>
         {leading}
         <Column gap="none" isFlexible>
           <AppText variant="strong">{title}</AppText>
@@ -25,6 +29,6 @@ export function ActionRow({leading, title, subtitle, children}) {
 }
 
 const styles = StyleSheet.create({
-  description: {flexBasis: 140, flexGrow: 1},
+  description: {flexGrow: 1, flexShrink: 1},
   actions: {maxWidth: '100%'},
 });

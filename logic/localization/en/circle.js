@@ -10,7 +10,7 @@ export const circle = {
       'Add a few people you trust, and they’ll be one tap away when you need them. They never see your reading, notes or conversations.',
     hint: 'Your Circle never sees your reading, notes or conversations.',
     askedForSupport: 'Asked for support %{time}',
-    hasNoNumber: 'No number shared with you',
+    hasNoNumber: 'No number shared',
   },
   incoming: {
     emptyTitle: 'No requests waiting',
@@ -60,7 +60,7 @@ export const circle = {
   },
   number: {
     share: 'Share my number',
-    notShared: 'Lets them call you when you send an alert.',
+    notShared: 'So that they can call you.',
     shared: 'Sharing my number',
     message: 'Only %{name} will see it, and you can take it back at any time.',
     label: 'Your phone number',

@@ -40,11 +40,6 @@ export const common = {
       'This phone holds data from a newer version of Threefold. Update the app to open it. Nothing has been removed.',
     unexpected: 'Something went wrong. Please try again.',
   },
-  countries: {
-    search: 'Search countries',
-    emptyTitle: 'No country found',
-    emptyMessage: 'Check the spelling, or try its English name.',
-  },
   crash: {
     title: 'This screen ran into a problem',
     message: 'Everything you have saved is safe.',
