@@ -4,6 +4,8 @@ export const accounts = {
     emailPlaceholder: 'you@example.com',
     password: 'Password',
     currentPassword: 'Current password',
+    forgottenPasswordHint:
+      'Forgotten it? Sign out, then choose “Forgot password?”.',
     newPassword: 'New password',
     newPasswordHint: 'At least %{length} characters.',
     displayName: 'Display name',
@@ -96,7 +98,12 @@ export const accounts = {
       'Once confirmed, %{phone} can be used to sign in, so we need your password first.',
     confirmed: 'Your number is confirmed. You can sign in with a text message.',
   },
-  profile: {title: 'Profile', saved: 'Your profile is saved'},
+  profile: {
+    title: 'Profile',
+    saved: 'Your profile is saved',
+    username:
+      'Your username is %{username}. Give it to someone you trust so that they can add you to their Circle.',
+  },
   changePassword: {
     title: 'Change password',
     introduction: 'Changing your password signs out your other devices.',
@@ -114,7 +121,6 @@ export const accounts = {
       'If you don’t recognise a device, sign it out and change your password.',
     signOutDevice: 'Sign out %{name}',
     signOutOthers: 'Sign out all other devices',
-    signedOut: 'Signed out',
   },
   pin: {
     title: 'App PIN',
@@ -148,7 +154,6 @@ export const accounts = {
     downloads: 'Offline downloads',
     reminders: 'Reminders',
     account: 'Account',
-    unconfirmed: '%{address} (not confirmed)',
     noPhone: 'Not added',
     privacy: 'Privacy',
     consent: 'Allow the companion',

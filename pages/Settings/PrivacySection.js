@@ -1,0 +1,69 @@
+import {useNavigation} from '@react-navigation/native';
+import {ActivityIndicator} from 'react-native';
+import {SwitchRow} from '../../components/inputs/SwitchRow.js';
+import {ListGroup} from '../../components/layout/ListGroup.js';
+import {ListRow} from '../../components/layout/ListRow.js';
+import {Section} from '../../components/layout/Section.js';
+import {useAppLock} from '../../logic/accounts/appLock.js';
+import {useAccountRequests} from '../../logic/accounts/requests.js';
+import {useAction} from '../../logic/accounts/useAction.js';
+import {useProfileUpdate, useUser} from '../../logic/app/session.js';
+import {getText} from '../../logic/localization/index.js';
+import {useTheme} from '../../styles/theme.js';
+
+export function PrivacySection() {
+  const navigation = useNavigation();
+  const {colors} = useTheme();
+  const {companionConsent} = useUser();
+  const {hasPin} = useAppLock();
+  const updateProfile = useProfileUpdate();
+  const consentToggle = useAction(() =>
+    updateProfile({companionConsent: !companionConsent}),
+  );
+  const dataExport = useAction(useAccountRequests().exportData);
+
+  return (
+    <Section title={getText('accounts.settings.privacy')}>
+      <ListGroup>
+        <ListRow
+          icon="lock-outline"
+          title={getText('accounts.pin.title')}
+          subtitle={getText(hasPin ? 'accounts.pin.on' : 'accounts.pin.off')}
+          onPress={() => navigation.navigate('AppPin')}
+          testID="settings.pin"
+        />
+        <SwitchRow
+          icon="forum"
+          title={getText('accounts.settings.consent')}
+          subtitle={getText('accounts.settings.consentSubtitle')}
+          value={companionConsent}
+          disabled={consentToggle.isPending}
+          onChange={consentToggle.run}
+          testID="settings.consent"
+        />
+        <ListRow
+          icon="privacy-tip"
+          title={getText('accounts.settings.privacySummary')}
+          onPress={() => navigation.navigate('Privacy')}
+          testID="settings.privacy"
+        />
+        <ListRow
+          icon="ios-share"
+          title={getText('accounts.settings.export')}
+          subtitle={getText('accounts.settings.exportSubtitle')}
+          trailing={
+            dataExport.isPending && (
+              <ActivityIndicator
+                aria-label={getText('common.loading')}
+                color={colors.teal}
+              />
+            )
+          }
+          disabled={dataExport.isPending}
+          onPress={dataExport.run}
+          testID="settings.export"
+        />
+      </ListGroup>
+    </Section>
+  );
+}
