@@ -2,6 +2,7 @@ import {loadEnrollmentStore} from '../learn/enrollmentStore.js';
 import {loadOutbox} from '../outbox/outbox.js';
 import {openQueryCache} from '../queryCache.js';
 import {loadAnnotationStore} from '../reader/annotationStore.js';
+import {createDownloads} from '../reader/downloads.js';
 
 /** Opens everything on the device that belongs to one signed-in member. */
 export async function openAccount({userId, api, store, serverClock, services}) {
@@ -26,14 +27,17 @@ export async function openAccount({userId, api, store, serverClock, services}) {
     loadAnnotationStore(core),
     loadEnrollmentStore(core),
   ]);
+  const downloads = createDownloads(core);
   outbox.start();
 
   return {
     ...core,
     annotations,
+    downloads,
     enrollments,
     close() {
       outbox.stop();
+      downloads.close();
       queryCache.close();
     },
   };

@@ -2,6 +2,10 @@ import {useEffect, useState} from 'react';
 import {useAccount} from './session.js';
 import {useToast} from './toasts.js';
 
+export function getDraftKey(name) {
+  return `drafts/${name}`;
+}
+
 /**
  * Typed text that is stored on every change, so it survives a killed app.
  * `draft` is null when nothing has been typed since `clearDraft`.
@@ -9,7 +13,7 @@ import {useToast} from './toasts.js';
 export function useDraft(name) {
   const {localData} = useAccount();
   const {showError} = useToast();
-  const key = `drafts/${name}`;
+  const key = getDraftKey(name);
   const [state, setState] = useState({key: null, text: null});
 
   useEffect(() => {

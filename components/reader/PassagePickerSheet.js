@@ -1,0 +1,144 @@
+import {findBook} from '@threefold/rules/books.js';
+import {formatReference} from '@threefold/rules/references.js';
+import {useState} from 'react';
+import {ScrollView} from 'react-native-actions-sheet';
+import {getText} from '../../logic/localization/index.js';
+import {useChapter} from '../../logic/reader/useChapter.js';
+import {useCurrentTranslation} from '../../logic/reader/useCurrentTranslation.js';
+import {PAGE_CONTENT} from '../../styles/metrics.js';
+import {Button} from '../buttons/Button.js';
+import {Chip} from '../buttons/Chip.js';
+import {Row} from '../layout/Flex.js';
+import {Section} from '../layout/Section.js';
+import {Sheet} from '../popups/Sheet.js';
+import {QueryState} from '../states/QueryState.js';
+import {BookList} from './BookList.js';
+import {TileGrid} from './TileGrid.js';
+
+const MIN_NUMBER_TILE_WIDTH = 58;
+
+function BackChip({label, onPress}) {
+  return (
+    <Row>
+      <Chip
+        icon="arrow-back"
+        label={label}
+        onPress={onPress}
+        testID="picker.back"
+      />
+    </Row>
+  );
+}
+
+function ChapterStep({book, currentChapter, onSelect, onBack}) {
+  const {chapterCount} = findBook(book);
+
+  return (
+    <>
+      <BackChip label={getText('reader.picker.allBooks')} onPress={onBack} />
+      <TileGrid
+        values={Array.from({length: chapterCount}, (_, index) => index + 1)}
+        selectedValue={currentChapter}
+        minTileWidth={MIN_NUMBER_TILE_WIDTH}
+        getLabel={(chapter) => formatReference({book, chapter})}
+        onSelect={onSelect}
+        testID="picker.chapter"
+      />
+    </>
+  );
+}
+
+function VerseStep({book, chapter, onSelect, onBack}) {
+  const {translationId} = useCurrentTranslation();
+  const query = useChapter({translation: translationId, book, chapter});
+
+  return (
+    <>
+      <BackChip label={getText('reader.picker.allChapters')} onPress={onBack} />
+      <Button
+        label={getText('reader.picker.wholeChapter')}
+        onPress={() => onSelect(null)}
+        testID="picker.wholeChapter"
+      />
+      <QueryState
+        query={query}
+        offlineTitle={getText('reader.unavailableOffline')}>
+        {({verses}) => (
+          <Section title={getText('reader.picker.orVerse')}>
+            <TileGrid
+              values={verses.map(({n}) => n)}
+              minTileWidth={MIN_NUMBER_TILE_WIDTH}
+              getLabel={(verse) => formatReference({book, chapter, verse})}
+              onSelect={onSelect}
+              testID="picker.verse"
+            />
+          </Section>
+        )}
+      </QueryState>
+    </>
+  );
+}
+
+/**
+ * Asks for a book, a chapter and, if `hasVerseStep`, an optional verse. Then it
+ * calls `onSelect(reference)`; the caller unmounts it. `current`, a
+ * `{book, chapter}`, is shown as selected.
+ */
+export function PassagePickerSheet({
+  current,
+  hasVerseStep = true,
+  onSelect,
+  onClose,
+}) {
+  const [{book, chapter}, setSelection] = useState({});
+  const title = chapter
+    ? formatReference({book, chapter})
+    : (book ?? getText('reader.picker.title'));
+
+  function selectChapter(selection) {
+    if (hasVerseStep) {
+      setSelection(selection);
+    } else {
+      onSelect(formatReference(selection));
+    }
+  }
+
+  function selectBook(name) {
+    if (findBook(name).chapterCount === 1) {
+      selectChapter({book: name, chapter: 1});
+    } else {
+      setSelection({book: name});
+    }
+  }
+
+  return (
+    <Sheet title={title} isScrollable={false} onClose={onClose} testID="picker">
+      <ScrollView
+        key={title}
+        contentContainerStyle={PAGE_CONTENT}
+        keyboardShouldPersistTaps="handled">
+        {!book && (
+          <BookList currentBook={current?.book} onSelect={selectBook} />
+        )}
+        {book && !chapter && (
+          <ChapterStep
+            book={book}
+            currentChapter={current?.book === book ? current.chapter : null}
+            onSelect={(number) => selectChapter({book, chapter: number})}
+            onBack={() => setSelection({})}
+          />
+        )}
+        {chapter && (
+          <VerseStep
+            book={book}
+            chapter={chapter}
+            onSelect={(verse) =>
+              onSelect(formatReference({book, chapter, verse}))
+            }
+            onBack={() => setSelection({book})}
+          />
+        )}
+      </ScrollView>
+    </Sheet>
+  );
+}
