@@ -1,3 +1,15 @@
-export function createTriviaFeature() {
-  return {routes: []};
+import {loadQuestions} from './content.js';
+import {listGameSessions} from './gameSessions.js';
+import {getPlayerStats} from './playerStats.js';
+import {createTriviaRoutes} from './routes.js';
+
+export function createTriviaFeature(context) {
+  return {
+    routes: createTriviaRoutes(context),
+    loadContent: () => loadQuestions(context.db),
+    exportMemberData: async (userId) => ({
+      gameSessions: await listGameSessions(context.db, userId),
+      playerStats: await getPlayerStats(context, userId),
+    }),
+  };
 }
