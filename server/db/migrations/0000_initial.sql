@@ -196,6 +196,40 @@ CREATE TABLE "translations" (
 	"moved_verses" json NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "game_sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"mode" text NOT NULL,
+	"category" text NOT NULL,
+	"answers" jsonb NOT NULL,
+	"correct" integer NOT NULL,
+	"xp_earned" integer NOT NULL,
+	"ended_at" timestamp with time zone NOT NULL,
+	"time_zone" text NOT NULL,
+	"played_date" date NOT NULL,
+	"received_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "trivia_latest_answers" (
+	"user_id" uuid NOT NULL,
+	"question_id" uuid NOT NULL,
+	"is_correct" boolean NOT NULL,
+	"answered_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "trivia_latest_answers_user_id_question_id_pk" PRIMARY KEY("user_id","question_id")
+);
+--> statement-breakpoint
+CREATE TABLE "trivia_questions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"category" text NOT NULL,
+	"statement" text NOT NULL,
+	"is_true" boolean NOT NULL,
+	"reference" text NOT NULL,
+	"explanation" text NOT NULL,
+	"difficulty" text NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"retired_at" timestamp with time zone
+);
+--> statement-breakpoint
 ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "annotation_counters" ADD CONSTRAINT "annotation_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -218,6 +252,9 @@ ALTER TABLE "reply_reports" ADD CONSTRAINT "reply_reports_user_id_users_id_fk" F
 ALTER TABLE "conversation_turns" ADD CONSTRAINT "conversation_turns_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversation_turns" ADD CONSTRAINT "conversation_turns_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chapters" ADD CONSTRAINT "chapters_translation_id_translations_id_fk" FOREIGN KEY ("translation_id") REFERENCES "public"."translations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "game_sessions" ADD CONSTRAINT "game_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trivia_latest_answers" ADD CONSTRAINT "trivia_latest_answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trivia_latest_answers" ADD CONSTRAINT "trivia_latest_answers_question_id_trivia_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."trivia_questions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_confirmed_phone_unique" ON "users" USING btree ("phone") WHERE phone_confirmed;--> statement-breakpoint
 CREATE UNIQUE INDEX "annotations_changes_index" ON "annotations" USING btree ("user_id","kind","change_number");--> statement-breakpoint
@@ -238,4 +275,6 @@ CREATE INDEX "reply_reports_user_index" ON "reply_reports" USING btree ("user_id
 CREATE INDEX "conversation_turns_order_index" ON "conversation_turns" USING btree ("conversation_id","sequence");--> statement-breakpoint
 CREATE INDEX "conversation_turns_user_index" ON "conversation_turns" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "rate_limits_expire_index" ON "rate_limits" USING btree ("expire");--> statement-breakpoint
-CREATE INDEX "providers_country_index" ON "providers" USING btree ("country","position");
+CREATE INDEX "providers_country_index" ON "providers" USING btree ("country","position");--> statement-breakpoint
+CREATE INDEX "game_sessions_user_index" ON "game_sessions" USING btree ("user_id","received_at");--> statement-breakpoint
+CREATE INDEX "trivia_questions_category_index" ON "trivia_questions" USING btree ("category","id") WHERE retired_at is null;
