@@ -3,7 +3,7 @@ import {z} from 'zod';
 
 import {createNotFoundError} from '../http/errors.js';
 import {createList} from '../http/lists.js';
-import {sendCompressedJson} from './compressedResponses.js';
+import {sendPrebuiltJson} from './prebuiltResponses.js';
 import {
   requireTranslation,
   translationParametersSchema,
@@ -44,7 +44,7 @@ export function createReadingRoutes(store) {
     if (!record) {
       throw createNotFoundError(`${book} has no chapter ${params.chapter}.`);
     }
-    await sendCompressedJson(request, response, {
+    await sendPrebuiltJson(request, response, {
       translation,
       cacheKey: record,
       createBody: () => serializeChapter(translation, record),
@@ -57,7 +57,7 @@ export function createReadingRoutes(store) {
     const records = translation.chapters.filter(
       (record) => record.book === book,
     );
-    await sendCompressedJson(request, response, {
+    await sendPrebuiltJson(request, response, {
       translation,
       cacheKey: book,
       createBody: () =>

@@ -1,34 +1,11 @@
+import {intersectLists, intersectPair, mergeLists} from './sortedLists.js';
+
 // A position is verseIndex * POSITIONS_PER_VERSE + wordIndex, so consecutive
 // words have consecutive positions and a phrase cannot span two verses.
 const POSITIONS_PER_VERSE = 16384;
-const EMPTY_POSTINGS = {
-  positions: new Uint32Array(),
-  verses: new Uint32Array(),
-};
+const NO_POSITIONS = new Uint32Array();
 
-/** Returns each `value` of `first` for which `second` has `value + offset`. Both ascend. */
-function intersectPair(first, second, offset) {
-  const result = new Uint32Array(Math.min(first.length, second.length));
-  let resultLength = 0;
-  let secondIndex = 0;
-  for (let firstIndex = 0; firstIndex < first.length; firstIndex++) {
-    const target = first[firstIndex] + offset;
-    while (secondIndex < second.length && second[secondIndex] < target) {
-      secondIndex++;
-    }
-    if (secondIndex < second.length && second[secondIndex] === target) {
-      result[resultLength++] = first[firstIndex];
-    }
-  }
-  return result.subarray(0, resultLength);
-}
-
-/** Returns the values common to all of the ascending `lists`. */
-export function intersectLists(lists) {
-  return lists
-    .toSorted((first, second) => first.length - second.length)
-    .reduce((result, list) => intersectPair(result, list, 0));
-}
+const verseIndexesByPositions = new WeakMap();
 
 function getVerseIndexes(positions) {
   const result = new Uint32Array(positions.length);
@@ -44,47 +21,78 @@ function getVerseIndexes(positions) {
   return result.subarray(0, resultLength);
 }
 
-/** Builds an inverted index. The find functions below return ascending indexes into `termsByVerse`. */
-export function createPositionalIndex(termsByVerse) {
-  const positionsByTerm = new Map();
-  termsByVerse.forEach((terms, verseIndex) => {
-    terms.forEach((term, wordIndex) => {
-      if (!positionsByTerm.has(term)) {
-        positionsByTerm.set(term, []);
-      }
-      positionsByTerm
-        .get(term)
-        .push(verseIndex * POSITIONS_PER_VERSE + wordIndex);
-    });
-  });
-  const postingsByTerm = new Map();
-  for (const [term, positionList] of positionsByTerm) {
-    const positions = new Uint32Array(positionList);
-    postingsByTerm.set(term, {positions, verses: getVerseIndexes(positions)});
+function appendToGroup(groups, key, value) {
+  const group = groups.get(key);
+  if (group) {
+    group.push(value);
+  } else {
+    groups.set(key, [value]);
   }
-  return postingsByTerm;
 }
 
-function getPostings(index, term) {
-  return index.get(term) ?? EMPTY_POSTINGS;
+/** Builds a Map from term to positions. Verses are numbered from 0 in the order added. */
+export function createIndexBuilder() {
+  const positionsByTerm = new Map();
+  let verseCount = 0;
+
+  function addVerse(terms) {
+    const firstPosition = verseCount++ * POSITIONS_PER_VERSE;
+    terms.forEach((term, termIndex) =>
+      appendToGroup(positionsByTerm, term, firstPosition + termIndex),
+    );
+  }
+
+  function buildIndex() {
+    return new Map(
+      Array.from(positionsByTerm, ([term, positions]) => [
+        term,
+        new Uint32Array(positions),
+      ]),
+    );
+  }
+
+  return {addVerse, buildIndex};
+}
+
+/** Returns an index of the same verses in which each term is `getKey(term)`. */
+export function groupTerms(index, getKey) {
+  const groups = new Map();
+  for (const [term, positions] of index) {
+    appendToGroup(groups, getKey(term), positions);
+  }
+  return new Map(
+    Array.from(groups, ([key, group]) => [key, mergeLists(group)]),
+  );
+}
+
+function getPositions(index, term) {
+  return index.get(term) ?? NO_POSITIONS;
+}
+
+function findTerm(index, term) {
+  const positions = getPositions(index, term);
+  if (!verseIndexesByPositions.has(positions)) {
+    verseIndexesByPositions.set(positions, getVerseIndexes(positions));
+  }
+  return verseIndexesByPositions.get(positions);
 }
 
 /** Returns the verses that have all of `terms`, in any order. */
 export function findAllTerms(index, terms) {
   return intersectLists(
-    [...new Set(terms)].map((term) => getPostings(index, term).verses),
+    [...new Set(terms)].map((term) => findTerm(index, term)),
   );
 }
 
 /** Returns the verses that have `terms` consecutively. */
 export function findPhrase(index, terms) {
   if (terms.length === 1) {
-    return getPostings(index, terms[0]).verses;
+    return findTerm(index, terms[0]);
   }
   const [rarest, ...others] = terms
     .map((term, termIndex) => ({
       termIndex,
-      positions: getPostings(index, term).positions,
+      positions: getPositions(index, term),
     }))
     .sort((first, second) => first.positions.length - second.positions.length);
   let positions = rarest.positions;

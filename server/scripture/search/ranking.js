@@ -1,88 +1,108 @@
-import {findAllTerms, findPhrase, intersectLists} from './positionalIndex.js';
+import {findAllTerms, findPhrase} from './positionalIndex.js';
+import {intersectLists, mergeLists} from './sortedLists.js';
 
-const NO_MATCH = 0;
-const ANY_FORMS = 1;
-const EXACT_WORDS = 2;
-const PHRASE_IN_ANY_FORMS = 3;
-const EXACT_PHRASE = 4;
-
-function raiseScores(scores, verseIndexes, score) {
-  for (let index = 0; index < verseIndexes.length; index++) {
-    const verseIndex = verseIndexes[index];
-    scores[verseIndex] = Math.max(scores[verseIndex], score);
-  }
+function findExactPhrase(searchIndex, clauses) {
+  return findPhrase(
+    searchIndex.words,
+    clauses.flatMap(({words}) => words),
+  );
 }
 
-function scoreClauses(searchIndex, clauses, scores) {
-  const matches = intersectLists(
+function findInflectedPhrase(searchIndex, clauses) {
+  return findPhrase(
+    searchIndex.stems,
+    clauses.flatMap(({stems}) => stems),
+  );
+}
+
+function findExactWords(searchIndex, clauses) {
+  return findAllTerms(
+    searchIndex.words,
+    clauses.flatMap(({words}) => words),
+  );
+}
+
+function findAllMatches(searchIndex, clauses) {
+  return intersectLists(
     clauses.map(({words, stems, isExact}) =>
       isExact
         ? findPhrase(searchIndex.words, words)
         : findPhrase(searchIndex.stems, stems),
     ),
   );
-  if (matches.length === 0) {
-    return;
-  }
-  const words = clauses.flatMap((clause) => clause.words);
-  const stems = clauses.flatMap((clause) => clause.stems);
-  raiseScores(scores, matches, ANY_FORMS);
-  raiseScores(scores, findPhrase(searchIndex.words, words), EXACT_PHRASE);
-  // A single clause is already a phrase, so the middle scores change no order.
-  if (clauses.length > 1) {
-    raiseScores(
-      scores,
-      intersectLists([matches, findAllTerms(searchIndex.words, words)]),
-      EXACT_WORDS,
-    );
-    raiseScores(
-      scores,
-      intersectLists([matches, findPhrase(searchIndex.stems, stems)]),
-      PHRASE_IN_ANY_FORMS,
-    );
-  }
 }
 
-function countMatches(scores) {
-  let matchCount = 0;
-  for (let verseIndex = 0; verseIndex < scores.length; verseIndex++) {
-    if (scores[verseIndex] !== NO_MATCH) {
-      matchCount++;
+function findInAlternatives(findVerses, searchIndex, alternatives) {
+  return mergeLists(
+    alternatives.map((clauses) => findVerses(searchIndex, clauses)),
+  );
+}
+
+/** Yields each rank's verses, best first, so that unneeded ranks are not computed. */
+function* generateRanks(searchIndex, alternatives, matches) {
+  const isQuotedPhrase = alternatives.every(
+    (clauses) => clauses.length === 1 && clauses[0].isExact,
+  );
+  if (!isQuotedPhrase) {
+    yield findInAlternatives(findExactPhrase, searchIndex, alternatives);
+    yield findInAlternatives(findInflectedPhrase, searchIndex, alternatives);
+    yield findInAlternatives(findExactWords, searchIndex, alternatives);
+  }
+  yield matches;
+}
+
+function getTestamentRange({verses, oldTestamentVerseCount}, testament) {
+  return {
+    start: testament === 'new' ? oldTestamentVerseCount : 0,
+    end: testament === 'old' ? oldTestamentVerseCount : verses.length,
+  };
+}
+
+/** Returns a flag per verse, set for the `matches` in `testament`, and their count. */
+function flagMatches(searchIndex, matches, testament) {
+  const {start, end} = getTestamentRange(searchIndex, testament);
+  const flags = new Uint8Array(searchIndex.verses.length);
+  let total = 0;
+  for (let index = 0; index < matches.length; index++) {
+    if (matches[index] >= start && matches[index] < end) {
+      flags[matches[index]] = 1;
+      total++;
     }
   }
-  return matchCount;
+  return {flags, total};
 }
 
-function listBestMatches(scores, limit) {
+/** Returns the first `count` flagged verse indexes of `ranks`, clearing their `flags`. */
+function takeFlaggedVerses(ranks, flags, count) {
   const verseIndexes = [];
-  for (let score = EXACT_PHRASE; score > NO_MATCH; score--) {
-    let verseIndex = scores.indexOf(score);
-    while (verseIndex !== -1 && verseIndexes.length < limit) {
-      verseIndexes.push(verseIndex);
-      verseIndex = scores.indexOf(score, verseIndex + 1);
+  for (const rank of ranks) {
+    for (const verseIndex of rank) {
+      if (flags[verseIndex]) {
+        flags[verseIndex] = 0;
+        verseIndexes.push(verseIndex);
+      }
+      if (verseIndexes.length >= count) {
+        return verseIndexes;
+      }
     }
   }
   return verseIndexes;
 }
 
-/** Returns `{verses, total}`: one page of matches, by score, then in canonical order. */
+/** Returns `{verses, total}`: one page of matches, by rank, then in canonical order. */
 export function rankVerses(
   searchIndex,
   alternatives,
   {testament, offset, limit},
 ) {
-  const scores = new Uint8Array(searchIndex.verses.length);
-  for (const clauses of alternatives) {
-    scoreClauses(searchIndex, clauses, scores);
-  }
-  if (testament === 'old') {
-    scores.fill(NO_MATCH, searchIndex.oldTestamentVerseCount);
-  } else if (testament === 'new') {
-    scores.fill(NO_MATCH, 0, searchIndex.oldTestamentVerseCount);
-  }
-  const verseIndexes = listBestMatches(scores, offset + limit).slice(offset);
+  const matches = findInAlternatives(findAllMatches, searchIndex, alternatives);
+  const {flags, total} = flagMatches(searchIndex, matches, testament);
+  const ranks = generateRanks(searchIndex, alternatives, matches);
+  const verseIndexes = takeFlaggedVerses(ranks, flags, offset + limit).slice(
+    offset,
+  );
   return {
     verses: verseIndexes.map((verseIndex) => searchIndex.verses[verseIndex]),
-    total: countMatches(scores),
+    total,
   };
 }

@@ -2,7 +2,7 @@ import {setImmediate} from 'node:timers/promises';
 
 import {findBook} from '@threefold/rules/books.js';
 
-import {createPositionalIndex} from './positionalIndex.js';
+import {createIndexBuilder, groupTerms} from './positionalIndex.js';
 import {getStem} from './stems.js';
 import {splitHyphenatedWords, splitWords} from './words.js';
 
@@ -11,12 +11,12 @@ const indexPromiseByTranslation = new WeakMap();
 // Yields between steps so that other requests are served during the build.
 async function buildSearchIndex(translation) {
   const verses = [];
-  const wordsByVerse = [];
+  const indexBuilder = createIndexBuilder();
   const partsByCompound = new Map();
   for (const {book, chapter, verses: chapterVerses} of translation.chapters) {
     for (const {n, text} of chapterVerses) {
       verses.push({book, chapter, verse: n, text});
-      wordsByVerse.push(splitWords(text));
+      indexBuilder.addVerse(splitWords(text));
       for (const parts of splitHyphenatedWords(text)) {
         partsByCompound.set(parts.join(''), parts);
       }
@@ -25,13 +25,10 @@ async function buildSearchIndex(translation) {
       await setImmediate();
     }
   }
-  const words = createPositionalIndex(wordsByVerse);
+  const words = indexBuilder.buildIndex();
   await setImmediate();
   const stemByWord = new Map(
     [...words.keys()].map((word) => [word, getStem(word)]),
-  );
-  const stemsByVerse = wordsByVerse.map((verseWords) =>
-    verseWords.map((word) => stemByWord.get(word)),
   );
   await setImmediate();
 
@@ -41,7 +38,7 @@ async function buildSearchIndex(translation) {
       ({book}) => findBook(book).testament === 'old',
     ).length,
     words,
-    stems: createPositionalIndex(stemsByVerse),
+    stems: groupTerms(words, (word) => stemByWord.get(word)),
     stemByWord,
     partsByCompound,
   };

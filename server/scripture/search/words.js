@@ -22,11 +22,12 @@ export function splitWords(text) {
 
 /** Like splitWords, with each word's offsets in `text`: `{word, start, end}`. */
 export function locateWords(text) {
-  return Array.from(text.matchAll(WORD_PATTERN), (match) => ({
-    word: normalizeWord(match[0]),
-    start: match.index,
-    end: match.index + match[0].length,
-  }));
+  let end = 0;
+  return (text.match(WORD_PATTERN) ?? []).map((word) => {
+    const start = text.indexOf(word, end);
+    end = start + word.length;
+    return {word: normalizeWord(word), start, end};
+  });
 }
 
 /** Returns the parts of each hyphenated word of `text`: `[['beth', 'lehem']]`. */

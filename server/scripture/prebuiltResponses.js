@@ -1,0 +1,43 @@
+import {promisify} from 'node:util';
+import {gzip} from 'node:zlib';
+
+const compress = promisify(gzip);
+
+// Keyed by the loaded translation, so a new revision starts with no entries.
+const buffersByTranslation = new WeakMap();
+
+function encodeJson(body, encoding) {
+  const buffer = Buffer.from(JSON.stringify(body));
+  return encoding === 'gzip' ? compress(buffer) : buffer;
+}
+
+function getBuffer({translation, cacheKey, createBody}, encoding) {
+  if (!buffersByTranslation.has(translation)) {
+    buffersByTranslation.set(translation, {
+      gzip: new Map(),
+      identity: new Map(),
+    });
+  }
+  const buffers = buffersByTranslation.get(translation)[encoding];
+  if (!buffers.has(cacheKey)) {
+    buffers.set(cacheKey, encodeJson(createBody(), encoding));
+  }
+  return buffers.get(cacheKey);
+}
+
+/**
+ * Sends `resource.createBody()` as JSON, serializing and compressing it only
+ * once per `resource.translation` and `resource.cacheKey`.
+ */
+export async function sendPrebuiltJson(request, response, resource) {
+  const encoding = request.acceptsEncodings('gzip') || 'identity';
+  const buffer = await getBuffer(resource, encoding);
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  response.setHeader('Content-Length', buffer.length);
+  // Tells the compression middleware that the encoding is already negotiated.
+  response.setHeader('Cache-Control', 'no-store, no-transform');
+  if (encoding === 'gzip') {
+    response.setHeader('Content-Encoding', encoding);
+  }
+  response.end(buffer);
+}
