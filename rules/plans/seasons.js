@@ -1,0 +1,11 @@
+export const SEASONS = [
+  'dating',
+  'engagement',
+  'marriage',
+  'parenting',
+  'friendship',
+  'workplace',
+  'conflict',
+  'trust',
+  'rebuilding',
+];
