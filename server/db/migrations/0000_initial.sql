@@ -163,6 +163,63 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "enrollments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"pace" text NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"status_changed_at" timestamp with time zone,
+	"pace_changed_at" timestamp with time zone,
+	"completions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"undone_at_by_lesson_id" jsonb DEFAULT '{}'::jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "journal_entries" (
+	"user_id" uuid NOT NULL,
+	"enrollment_id" uuid NOT NULL,
+	"lesson_id" uuid NOT NULL,
+	"day_index" smallint NOT NULL,
+	"lesson_title" text NOT NULL,
+	"question" text NOT NULL,
+	"practice" text NOT NULL,
+	"answer" text NOT NULL,
+	"practice_outcome" text,
+	"written_at" timestamp with time zone NOT NULL,
+	"recent_edit_ids" uuid[] NOT NULL,
+	"change_number" bigint NOT NULL,
+	CONSTRAINT "journal_entries_enrollment_id_lesson_id_pk" PRIMARY KEY("enrollment_id","lesson_id")
+);
+--> statement-breakpoint
+CREATE TABLE "lessons" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"day_index" smallint NOT NULL,
+	"title" text NOT NULL,
+	"body_markdown" text NOT NULL,
+	"passages" text[] NOT NULL,
+	"question" text NOT NULL,
+	"practice" text NOT NULL,
+	"prayer" text NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"removed_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "plans" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"key" text,
+	"title" text NOT NULL,
+	"subtitle" text NOT NULL,
+	"season" text NOT NULL,
+	"dimension" text NOT NULL,
+	"days" smallint NOT NULL,
+	"description" text NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "plans_key_unique" UNIQUE("key")
+);
+--> statement-breakpoint
 CREATE TABLE "providers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "providers_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
@@ -251,6 +308,12 @@ ALTER TABLE "companion_daily_usage" ADD CONSTRAINT "companion_daily_usage_user_i
 ALTER TABLE "reply_reports" ADD CONSTRAINT "reply_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversation_turns" ADD CONSTRAINT "conversation_turns_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversation_turns" ADD CONSTRAINT "conversation_turns_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "journal_entries" ADD CONSTRAINT "journal_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "journal_entries" ADD CONSTRAINT "journal_entries_enrollment_id_enrollments_id_fk" FOREIGN KEY ("enrollment_id") REFERENCES "public"."enrollments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "journal_entries" ADD CONSTRAINT "journal_entries_lesson_id_lessons_id_fk" FOREIGN KEY ("lesson_id") REFERENCES "public"."lessons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chapters" ADD CONSTRAINT "chapters_translation_id_translations_id_fk" FOREIGN KEY ("translation_id") REFERENCES "public"."translations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "game_sessions" ADD CONSTRAINT "game_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trivia_latest_answers" ADD CONSTRAINT "trivia_latest_answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -275,6 +338,9 @@ CREATE INDEX "reply_reports_user_index" ON "reply_reports" USING btree ("user_id
 CREATE INDEX "conversation_turns_order_index" ON "conversation_turns" USING btree ("conversation_id","sequence");--> statement-breakpoint
 CREATE INDEX "conversation_turns_user_index" ON "conversation_turns" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "rate_limits_expire_index" ON "rate_limits" USING btree ("expire");--> statement-breakpoint
+CREATE INDEX "enrollments_user_index" ON "enrollments" USING btree ("user_id","plan_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "journal_entries_changes_index" ON "journal_entries" USING btree ("user_id","change_number");--> statement-breakpoint
+CREATE INDEX "lessons_plan_index" ON "lessons" USING btree ("plan_id","day_index");--> statement-breakpoint
 CREATE INDEX "providers_country_index" ON "providers" USING btree ("country","position");--> statement-breakpoint
 CREATE INDEX "game_sessions_user_index" ON "game_sessions" USING btree ("user_id","received_at");--> statement-breakpoint
 CREATE INDEX "trivia_questions_category_index" ON "trivia_questions" USING btree ("category","id") WHERE retired_at is null;
