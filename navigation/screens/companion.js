@@ -1,3 +1,8 @@
+import {Chat} from '../../pages/Chat/Chat.js';
 import {Conversations} from '../../pages/Conversations/Conversations.js';
+import {NewConversation} from '../../pages/NewConversation/NewConversation.js';
 
-export const COMPANION_SCREENS = {tab: {Conversations}, fullScreen: {}};
+export const COMPANION_SCREENS = {
+  tab: {Conversations},
+  fullScreen: {Chat, NewConversation},
+};

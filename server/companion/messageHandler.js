@@ -8,7 +8,7 @@ import {findTopics} from './topicalIndex.js';
 import {finishTurn, getTurn, lockTurn} from './turns.js';
 
 /** Leaves 3 s of the app's 15 s timeout for the network. */
-export const REPLY_DEADLINE_MS = 12000;
+const REPLY_DEADLINE_MS = 12000;
 const LOCK_POLL_INTERVAL_MS = 150;
 const PREVIEW_CITATION_COUNT = 2;
 
@@ -53,7 +53,7 @@ export function createMessageHandler(context, dependencies) {
     });
   }
 
-  async function decideOutcome({user, conversation, turn, requestSignal}) {
+  async function decideOutcome({user, conversation, turn, deadlineMs}) {
     const keywordVerdict = detectCrisis(turn.text);
     if (keywordVerdict.crisis) {
       return createCrisisOutcome(keywordVerdict);
@@ -67,7 +67,7 @@ export function createMessageHandler(context, dependencies) {
     const isWithinLimit = await dailyLimit.reserveReply(user.id);
     const {translation} = user;
     const {crisisVerdict, reply} = await raceVerdictAndReply({
-      signal: requestSignal,
+      timeoutMs: deadlineMs - performance.now(),
       classify: (signal) =>
         catchFailure(
           'classify',
@@ -95,7 +95,7 @@ export function createMessageHandler(context, dependencies) {
   }
 
   return async function handleMessage({user, conversation, message}) {
-    const requestSignal = AbortSignal.timeout(REPLY_DEADLINE_MS);
+    const deadlineMs = performance.now() + REPLY_DEADLINE_MS;
     const values = {
       ...message,
       conversationId: conversation.id,
@@ -108,7 +108,7 @@ export function createMessageHandler(context, dependencies) {
       if (storedTurn.reply) {
         return storedTurn;
       }
-      if (requestSignal.aborted) {
+      if (performance.now() + LOCK_POLL_INTERVAL_MS >= deadlineMs) {
         return {...storedTurn, failure: 'provider'};
       }
       await sleep(LOCK_POLL_INTERVAL_MS);
@@ -118,7 +118,7 @@ export function createMessageHandler(context, dependencies) {
       user,
       conversation,
       turn,
-      requestSignal,
+      deadlineMs,
     });
     const conversationChanges = getConversationChanges(
       conversation,

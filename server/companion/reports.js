@@ -27,15 +27,13 @@ export function reportReply(
     }
     const {text, citations} = turn.reply;
     await transaction.update(turns).set({isReported: true}).where(condition);
-    await transaction
-      .insert(replyReports)
-      .values({
-        userId,
-        text,
-        citations,
-        reason,
-        reportedAt: new Date(clock.now()),
-      });
+    await transaction.insert(replyReports).values({
+      userId,
+      text,
+      citations,
+      reason,
+      reportedAt: new Date(clock.now()),
+    });
   });
 }
 

@@ -5,6 +5,7 @@ import {z} from 'zod';
 
 const DEFAULT_TITLE = 'Open reflection';
 
+const crisisKindSchema = z.enum(CRISIS_KINDS).nullable();
 const failureSchema = z.enum(['provider', 'consent', 'limit']).nullable();
 
 const replySchema = z.object({
@@ -24,7 +25,7 @@ const replySchema = z.object({
 
 export const turnResultSchema = z.object({
   crisis: z.boolean(),
-  crisisKind: z.enum(CRISIS_KINDS).nullable(),
+  crisisKind: crisisKindSchema,
   reply: replySchema.nullable(),
   failure: failureSchema,
 });
@@ -34,6 +35,7 @@ export const messageSchema = replySchema.extend({
   role: z.enum(['user', 'assistant', 'system']),
   status: z.enum(['sent', 'failed']),
   failure: failureSchema,
+  crisisKind: crisisKindSchema,
   isReported: z.boolean(),
   createdAt: z.iso.datetime(),
 });
@@ -81,6 +83,7 @@ export function serializeMessages(turn) {
     unverified: false,
     status: turn.reply ? 'sent' : 'failed',
     failure: turn.failure,
+    crisisKind: turn.crisisKind,
     isReported: false,
     createdAt: turn.createdAt.toISOString(),
   };

@@ -1,0 +1,113 @@
+import {CONVERSATIONS_KEY, getMessagesKey, updatePages} from './queries.js';
+import {removeUnsentMessages, setAttemptState} from './unsentMessages.js';
+
+/** A conversation exists only on the phone until its first message is sent. */
+export function isOnServer(conversation) {
+  return conversation.createdAt !== undefined;
+}
+
+async function createConversation(
+  {api, queryClient},
+  {id, topicType, topicRef, dimension},
+) {
+  const conversation = await api.post('/conversations', {
+    id,
+    topicType,
+    topicRef,
+    dimension,
+  });
+  await queryClient.cancelQueries({queryKey: CONVERSATIONS_KEY});
+  updatePages(queryClient, CONVERSATIONS_KEY, (items, pageIndex) => [
+    ...(pageIndex === 0 ? [conversation] : []),
+    ...items.filter((item) => item.id !== id),
+  ]);
+}
+
+async function cacheAnsweredMessage(
+  {queryClient},
+  {id, text, conversation},
+  {crisis, crisisKind, reply},
+) {
+  const queryKey = getMessagesKey(conversation.id);
+  const answeredMessages = [
+    {id, text, role: 'user', status: 'sent'},
+    {
+      ...reply,
+      crisisKind,
+      role: crisis ? 'system' : 'assistant',
+      status: 'sent',
+    },
+  ];
+  await queryClient.cancelQueries({queryKey});
+  updatePages(queryClient, queryKey, (items, pageIndex) => [
+    ...items.filter((item) => item.id !== id && item.id !== reply.id),
+    ...(pageIndex === 0 ? answeredMessages : []),
+  ]);
+  queryClient.invalidateQueries({queryKey});
+}
+
+/**
+ * Sends a saved unsent `message`. Resolves to the server's result, or to null
+ * if there was none; the message then stays unsent, with its `error`.
+ */
+export async function sendMessage(account, message) {
+  const {id, text, conversation} = message;
+  await setAttemptState(account, message, {isSending: true});
+  let result;
+  try {
+    if (!isOnServer(conversation)) {
+      await createConversation(account, conversation);
+    }
+    result = await account.api.post(
+      `/conversations/${conversation.id}/messages`,
+      {id, text},
+    );
+  } catch (error) {
+    await setAttemptState(account, message, {error});
+    return null;
+  }
+  if (result.reply) {
+    await cacheAnsweredMessage(account, message, result);
+    await removeUnsentMessages(account, (unsent) => unsent.id === id);
+  } else {
+    await setAttemptState(account, message, {failure: result.failure});
+  }
+  account.queryClient.invalidateQueries({queryKey: CONVERSATIONS_KEY});
+  return result;
+}
+
+/** Unsent messages go first, so they leave the phone even when it is offline. */
+export async function deleteConversation(account, conversation) {
+  const {api, queryClient} = account;
+  const {id} = conversation;
+  await removeUnsentMessages(
+    account,
+    (message) => message.conversation.id === id,
+  );
+  await api.delete(`/conversations/${id}`).catch((error) => {
+    if (error.status !== 404 && isOnServer(conversation)) {
+      throw error;
+    }
+  });
+  await queryClient.cancelQueries({queryKey: CONVERSATIONS_KEY});
+  updatePages(queryClient, CONVERSATIONS_KEY, (items) =>
+    items.filter((item) => item.id !== id),
+  );
+  queryClient.removeQueries({queryKey: getMessagesKey(id)});
+  queryClient.invalidateQueries({queryKey: CONVERSATIONS_KEY});
+}
+
+export async function reportReply(
+  {api, queryClient},
+  {conversationId, replyId, reason},
+) {
+  await api.post(
+    `/conversations/${conversationId}/messages/${replyId}/report`,
+    {reason},
+  );
+  updatePages(queryClient, getMessagesKey(conversationId), (items) =>
+    items.map((item) =>
+      item.id === replyId ? {...item, isReported: true} : item,
+    ),
+  );
+}

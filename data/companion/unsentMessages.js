@@ -1,0 +1,49 @@
+import {queryOptions} from '@tanstack/react-query';
+
+// An unsent message is `{id, text, createdAt, conversation}`. In memory it also
+// has `isSending`, and the `failure` or `error` of its last attempt. It stays
+// out of the outbox, because only the member may decide to send it again.
+
+const KEY_PREFIX = 'companion/unsent/';
+
+export function getUnsentMessagesQuery({localData}) {
+  return queryOptions({
+    queryKey: ['companion', 'unsent'],
+    queryFn: async () => Object.values(await localData.readAll(KEY_PREFIX)),
+    gcTime: Infinity,
+    staleTime: Infinity,
+  });
+}
+
+async function replaceMessage(account, id, replacements) {
+  const query = getUnsentMessagesQuery(account);
+  await account.queryClient.ensureQueryData(query);
+  account.queryClient.setQueryData(query.queryKey, (messages = []) => [
+    ...messages.filter((message) => message.id !== id),
+    ...replacements,
+  ]);
+}
+
+/** Resolves once the message is on disk. */
+export async function saveUnsentMessage(
+  account,
+  {id, text, createdAt, conversation},
+) {
+  const message = {id, text, createdAt, conversation};
+  await account.localData.write(KEY_PREFIX + id, message);
+  return message;
+}
+
+export function setAttemptState(account, message, attemptState) {
+  return replaceMessage(account, message.id, [{...message, ...attemptState}]);
+}
+
+export async function removeUnsentMessages(account, isRemoved) {
+  const messages = await account.queryClient.ensureQueryData(
+    getUnsentMessagesQuery(account),
+  );
+  for (const {id} of messages.filter(isRemoved)) {
+    await account.localData.remove(KEY_PREFIX + id);
+    await replaceMessage(account, id, []);
+  }
+}

@@ -1,0 +1,5 @@
+export const TOPIC_ICONS = {
+  free: 'chat-bubble-outline',
+  lesson: 'school',
+  passage: 'menu-book',
+};

@@ -1,0 +1,69 @@
+import {messageTextSchema} from '@threefold/rules/companion/schemas.js';
+import {detectCrisis} from '@threefold/rules/crisis/index.js';
+import {useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import {sendMessage} from '../../data/companion/requests.js';
+import {saveUnsentMessage} from '../../data/companion/unsentMessages.js';
+import {useAccount, useUser} from '../app/session.js';
+import {useToast} from '../app/toasts.js';
+import {useCrisisPanel} from '../crisis/crisisPanelContext.js';
+
+/**
+ * Runs the on-device crisis check, then asks for consent if it is missing, then
+ * sends. `submitMessage` takes `{text, onSaved}`, or a failed message to retry.
+ */
+export function useMessageSender(conversation) {
+  const account = useAccount();
+  const {companionConsent} = useUser();
+  const {openCrisisPanel} = useCrisisPanel();
+  const {showError} = useToast();
+  const [awaitingConsent, setAwaitingConsent] = useState(null);
+
+  async function saveAndSend({id, text, createdAt, onSaved}, hasOpenedPanel) {
+    const message = await saveUnsentMessage(account, {
+      id: id ?? account.services.createId(),
+      text,
+      createdAt: createdAt ?? new Date(account.serverClock.now()).toISOString(),
+      conversation,
+    });
+    onSaved?.();
+    sendMessage(account, message).then((result) => {
+      if (result?.crisis && !hasOpenedPanel) {
+        openCrisisPanel({kind: result.crisisKind});
+      } else if (result?.reply && !result.crisis) {
+        AccessibilityInfo.announceForAccessibility(result.reply.text);
+      } else if (result?.failure === 'consent') {
+        setAwaitingConsent(message);
+      }
+    }, showError);
+  }
+
+  return {
+    isAwaitingConsent: awaitingConsent !== null,
+
+    /** Resolves once the message is saved, without waiting for its reply. */
+    async submitMessage(submission) {
+      const {crisis, kind} = detectCrisis(submission.text);
+      if (crisis) {
+        openCrisisPanel({kind});
+      }
+      // The composer shows why the text is invalid; help must not wait for a fix.
+      if (!messageTextSchema.safeParse(submission.text).success) {
+        return;
+      }
+      // The server answers a crisis itself, so that needs no consent.
+      if (crisis || companionConsent) {
+        await saveAndSend(submission, crisis).catch(showError);
+      } else {
+        setAwaitingConsent(submission);
+      }
+    },
+
+    resumeAfterConsent() {
+      setAwaitingConsent(null);
+      saveAndSend(awaitingConsent, false).catch(showError);
+    },
+
+    cancelConsent: () => setAwaitingConsent(null),
+  };
+}

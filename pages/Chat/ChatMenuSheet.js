@@ -1,0 +1,29 @@
+import {ListGroup} from '../../components/layout/ListGroup.js';
+import {ListRow} from '../../components/layout/ListRow.js';
+import {Sheet} from '../../components/popups/Sheet.js';
+import {getText} from '../../logic/localization/index.js';
+
+export function ChatMenuSheet({onGetHelp, onDelete, onClose}) {
+  return (
+    <Sheet
+      title={getText('companion.chat.menu')}
+      onClose={onClose}
+      testID="chatMenu">
+      <ListGroup>
+        <ListRow
+          icon="support"
+          title={getText('common.getHelp')}
+          onPress={onGetHelp}
+          testID="chatMenu.help"
+        />
+        <ListRow
+          isDestructive
+          icon="delete-outline"
+          title={getText('companion.deletion.action')}
+          onPress={onDelete}
+          testID="chatMenu.delete"
+        />
+      </ListGroup>
+    </Sheet>
+  );
+}
