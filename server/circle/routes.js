@@ -1,3 +1,4 @@
+import {setTimeout} from 'node:timers/promises';
 import {
   alertInputSchema,
   circleRequestSchema,
@@ -14,6 +15,8 @@ import {alertSchema, circleSchema} from './responses.js';
 import {createSentRequests} from './sentRequests.js';
 
 const NEUTRAL_REQUEST_MESSAGE = 'Request sent if that user exists';
+// Delivering a request takes longer than dropping one, which this floor hides.
+const MIN_REQUEST_DURATION_MS = 100;
 
 const ROW_ACTION_ROUTE = {
   method: 'post',
@@ -42,7 +45,10 @@ export function createCircleRoutes(context) {
       response: z.object({message: z.string()}),
       status: 202,
       async handler({userId, body}) {
-        await sendRequest(userId, body.username);
+        await Promise.all([
+          sendRequest(userId, body.username),
+          setTimeout(MIN_REQUEST_DURATION_MS),
+        ]);
         return {message: NEUTRAL_REQUEST_MESSAGE};
       },
     },

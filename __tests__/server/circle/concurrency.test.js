@@ -5,7 +5,6 @@ import {
   MAX_REQUESTS_PER_DAY,
 } from '@threefold/rules/circle/limits.js';
 import {
-  connectMembers,
   createIncomingRequest,
   getCircle,
   sendRequest,
@@ -40,8 +39,11 @@ function countStatuses(responses) {
 
 async function createMemberWithConnections(connectionCount) {
   const [member, ...contacts] = await signUpMembers(connectionCount + 1);
-  for (const contact of contacts) {
-    await connectMembers(contact, member);
+  await Promise.all(
+    contacts.map((contact) => sendRequest(contact, member.user.username)),
+  );
+  for (const {id} of (await getCircle(member)).incoming) {
+    await member.post(`/circle/requests/${id}/accept`);
   }
   return member;
 }
