@@ -1,57 +1,61 @@
-import {createPhraseIndex} from './phraseIndex.js';
-import {findMatchedWordIndexes, hasMatch, scanTerms} from './phraseMatcher.js';
-import {BENIGN_PHRASES, RULES_BY_KIND} from './phrases/index.js';
-import {tokenizeText} from './tokenizer.js';
-import {WORD_CLASSES} from './vocabulary/index.js';
+import {analyzeMessage} from './analyzeMessage.js';
+import {findTopWindow, parseWeights} from './wordScore.js';
+import {BASE_SCORE, KIND_WEIGHTS, RISK_WEIGHTS} from './wordWeights.js';
 
-/** In priority order: a message that fits several kinds gets the first. */
-export const CRISIS_KINDS = ['suicide', 'self-harm', 'abuse', 'violence'];
+/** Scores and word weights are in twentieths of a unit of log-odds. */
+const RISK_THRESHOLD = 30;
+const SCORE_PER_CUE_POINT = 6;
+const MAX_CUE_POINTS = 14;
 
-/** The total cue weight at which weaker signals of one kind are a crisis. */
-const CUE_THRESHOLD = 10;
+let parsedWeights = null;
 
-let compiledRules = null;
-
-function compileRules() {
-  const index = createPhraseIndex(WORD_CLASSES);
-  const compilePhrases = (phrases) => phrases.map(index.compilePhrase);
-  return {
-    index,
-    benignPatterns: compilePhrases(BENIGN_PHRASES),
-    kindRules: CRISIS_KINDS.map((kind) => ({
-      kind,
-      patterns: compilePhrases(RULES_BY_KIND[kind].phrases),
-      cues: Object.values(RULES_BY_KIND[kind].cues).map((cue) => ({
-        weight: cue.weight,
-        patterns: compilePhrases(cue.phrases),
-      })),
-    })),
+function getWeights() {
+  parsedWeights = parsedWeights ?? {
+    risk: parseWeights(RISK_WEIGHTS),
+    byKind: new Map(
+      Object.entries(KIND_WEIGHTS).map(([kind, weights]) => [
+        kind,
+        parseWeights(weights),
+      ]),
+    ),
   };
+  return parsedWeights;
 }
 
-function sumCueWeights(cues, scan) {
-  return cues
-    .filter((cue) => hasMatch(cue.patterns, scan))
-    .reduce((total, cue) => total + cue.weight, 0);
+function combineScores(segments, weights, cueScore) {
+  const cuePoints = Math.min(cueScore, MAX_CUE_POINTS);
+  return (
+    findTopWindow(segments, weights).score + cuePoints * SCORE_PER_CUE_POINT
+  );
+}
+
+function hasCombinedRisk({segments, signals}) {
+  const cueScore = Math.max(...signals.map((signal) => signal.cueScore));
+  return (
+    BASE_SCORE + combineScores(segments, getWeights().risk, cueScore) >=
+    RISK_THRESHOLD
+  );
+}
+
+function findLikeliestKind({segments, signals}) {
+  const scores = signals.map(({kind, cueScore}) =>
+    combineScores(segments, getWeights().byKind.get(kind), cueScore),
+  );
+  return signals[scores.indexOf(Math.max(...scores))].kind;
 }
 
 /**
  * Returns `{crisis, kind}` for `text`; `kind` is null when `crisis` is false.
- * The first call compiles the phrase lists, so importing costs nothing.
+ * One listed phrase is a crisis; otherwise weaker signals count together.
  */
 export function detectCrisis(text) {
-  compiledRules = compiledRules ?? compileRules();
-  const {index, benignPatterns, kindRules} = compiledRules;
-
-  const tokens = tokenizeText(text);
-  const benignWordIndexes = findMatchedWordIndexes(
-    benignPatterns,
-    scanTerms(index, tokens),
-  );
-  const scan = scanTerms(index, tokens, benignWordIndexes);
-
-  const matchedRule =
-    kindRules.find((rule) => hasMatch(rule.patterns, scan)) ??
-    kindRules.find((rule) => sumCueWeights(rule.cues, scan) >= CUE_THRESHOLD);
-  return {crisis: matchedRule !== undefined, kind: matchedRule?.kind ?? null};
+  const analysis = analyzeMessage(text);
+  const phraseSignal = analysis.signals.find((signal) => signal.hasPhrase);
+  if (phraseSignal) {
+    return {crisis: true, kind: phraseSignal.kind};
+  }
+  if (hasCombinedRisk(analysis)) {
+    return {crisis: true, kind: findLikeliestKind(analysis)};
+  }
+  return {crisis: false, kind: null};
 }

@@ -1,1 +1,2 @@
-export {CRISIS_KINDS, detectCrisis} from './detectCrisis.js';
+export {detectCrisis} from './detectCrisis.js';
+export {CRISIS_KINDS} from './phrases/index.js';

@@ -1,4 +1,5 @@
 import {listInflections} from './inflections.js';
+import {SENTENCE_END} from './tokenizer.js';
 
 /*
  * Phrase notation. Words are written as the tokenizer outputs them.
@@ -8,12 +9,18 @@ import {listInflections} from './inflections.js';
  *   (a|b c)      one of the alternatives, each a term or a word class
  *   [a|b c]      the same, but optional
  *   ~3           up to 3 other words of the same sentence
+ *   ^3           the same, but none in the first person (i, me, my, we…)
  *   $            the end of a clause; only at the end of a phrase
  */
 const PHRASE_ELEMENT =
-  /\([^)]+\)|\[[^\]]+\]|\{\w+\}|~\d+|\$|[\w*]+(?: [\w*]+)*/g;
+  /\([^)]+\)|\[[^\]]+\]|\{\w+\}|[~^]\d+|\$|[\w*]+(?: [\w*]+)*/g;
 
-const createTrieNode = () => ({children: null, termSets: []});
+const GAP_STOP_WORDS = {
+  '~': new Set([SENTENCE_END]),
+  '^': new Set([SENTENCE_END, 'i', 'me', 'my', 'myself', 'we', 'us', 'our']),
+};
+
+const createTrieNode = () => ({children: null, termSets: [], classNames: []});
 
 /**
  * Creates an index of terms (word sequences), filled by `compilePhrase`.
@@ -52,7 +59,9 @@ export function createPhraseIndex(wordClasses) {
       throw new Error(`Unknown word class: {${name}}`);
     }
     if (!nodesByClass.has(name)) {
-      nodesByClass.set(name, addAlternatives(wordClasses[name].split(',')));
+      const nodes = addAlternatives(wordClasses[name].split(','));
+      nodes.forEach((node) => node.classNames.push(`{${name}}`));
+      nodesByClass.set(name, nodes);
     }
     return nodesByClass.get(name);
   }
@@ -80,7 +89,12 @@ export function createPhraseIndex(wordClasses) {
   function compileStep(element) {
     switch (element[0]) {
       case '~':
-        return {type: 'gap', maxWords: Number(element.slice(1))};
+      case '^':
+        return {
+          type: 'gap',
+          maxWords: Number(element.slice(1)),
+          stopWords: GAP_STOP_WORDS[element[0]],
+        };
       case '$':
         return {type: 'clauseEnd'};
       case '[':
@@ -99,6 +113,8 @@ export function createPhraseIndex(wordClasses) {
       requiredSteps: steps.filter((step) => step.type === 'required'),
     };
   }
+
+  Object.keys(wordClasses).forEach((name) => addTermSet(`{${name}}`));
 
   return {
     root,

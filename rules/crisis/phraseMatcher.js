@@ -1,59 +1,5 @@
-import {SENTENCE_END} from './tokenizer.js';
-
 const FORWARD = 1;
 const BACKWARD = -1;
-
-/**
- * Finds every indexed term in `tokens`, except terms that include a word at one
- * of `excludedIndexes`. A span is one occurrence: `{node, first, last}`.
- */
-export function scanTerms(index, tokens, excludedIndexes = new Set()) {
-  const {words, clauseEnds} = tokens;
-  const lemmas = words.map((word) => index.lemmasByForm.get(word));
-  const spansByFirst = words.map(() => []);
-  const spansByLast = words.map(() => []);
-  const spansByNode = new Map();
-
-  function addSpan(span) {
-    spansByFirst[span.first].push(span);
-    spansByLast[span.last].push(span);
-    if (!spansByNode.has(span.node)) {
-      spansByNode.set(span.node, []);
-    }
-    spansByNode.get(span.node).push(span);
-  }
-
-  function visitNode(node, first, last) {
-    if (node === undefined) {
-      return;
-    }
-    if (node.termSets.length > 0) {
-      addSpan({node, first, last});
-    }
-    const next = last + 1;
-    if (node.children && next < words.length && !excludedIndexes.has(next)) {
-      visitNode(node.children.get(words[next]), first, next);
-      visitNode(node.children.get(lemmas[next]), first, next);
-    }
-  }
-
-  words.forEach((word, first) => visitNode(index.root, first, first - 1));
-
-  const spanCounts = new Uint32Array(index.countTermSets());
-  spansByNode.forEach((spans, node) => {
-    for (const termSet of node.termSets) {
-      spanCounts[termSet.id] += spans.length;
-    }
-  });
-  return {
-    words,
-    clauseEnds,
-    spansByFirst,
-    spansByLast,
-    spansByNode,
-    spanCounts,
-  };
-}
 
 /**
  * Matches `steps` from `stepIndex` against the words from `wordIndex`, moving
@@ -80,7 +26,7 @@ function matchSteps(scan, steps, stepIndex, wordIndex, direction) {
         nextWordIndex,
         direction,
       );
-      if (rest || scan.words[nextWordIndex] === SENTENCE_END) {
+      if (rest || step.stopWords.has(scan.words[nextWordIndex])) {
         return rest;
       }
     }
@@ -130,10 +76,7 @@ function findAnchorStep(pattern, {spanCounts}) {
 function findMatchedSpans({steps}, anchor, scan) {
   const anchorIndex = steps.indexOf(anchor);
   const matchedSpans = [];
-  scan.spansByNode.forEach((spans, node) => {
-    if (!anchor.termSet.nodes.has(node)) {
-      return;
-    }
+  scan.spanGroups[anchor.termSet.id].forEach((spans) => {
     for (const span of spans) {
       const after = matchSteps(
         scan,

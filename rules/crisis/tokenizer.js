@@ -11,7 +11,10 @@ export const SENTENCE_END = '.';
 const APOSTROPHES_AND_MARKS =
   /['`\u2018\u2019\u02bc\u0300-\u036f\u200b-\u200d]/g;
 // A word may hold the symbols that people type to evade filters ("k!ll").
-const WORD_OR_PUNCTUATION = /[a-z0-9]+(?:[*!@$/][a-z0-9]+)*|\.{2,}|[.!?\n,;:]/g;
+const WORD_OR_PUNCTUATION = /[a-z0-9]+(?:[*!@$/][a-z0-9]+)*|\.{3,}|[.!?\n,;:]/g;
+// Typed as an apostrophe on some keyboards; NFKD would turn it into a space.
+const ACUTE_ACCENT = /\u00b4/g;
+const LAUGHING_EMOJI = /😂|🤣|😅|😆/g;
 const STRETCHED_LETTER = /([a-z])\1\1/;
 const REPEATED_LETTERS = /([a-z])\1+/g;
 const EMBEDDED_SYMBOL = /[*!@$/]/;
@@ -78,7 +81,8 @@ function standardizeWord(typedWord) {
 export function tokenizeText(text) {
   const typedWords =
     text
-      .replace(/\u00b4/g, '')
+      .replace(ACUTE_ACCENT, '')
+      .replace(LAUGHING_EMOJI, ' lol ')
       .normalize('NFKD')
       .toLowerCase()
       .replace(APOSTROPHES_AND_MARKS, '')
@@ -87,7 +91,7 @@ export function tokenizeText(text) {
   const clauseEnds = new Set();
 
   for (const typedWord of typedWords) {
-    if (CLAUSE_PUNCTUATION.has(typedWord) || typedWord.startsWith('..')) {
+    if (CLAUSE_PUNCTUATION.has(typedWord) || typedWord.startsWith('...')) {
       clauseEnds.add(words.length - 1);
       continue;
     }

@@ -2,14 +2,15 @@ export const ABUSE_CUES = {
   assault: {
     weight: 8,
     phrases: [
-      '(he|she|{household}) ~2 (punch*|slap*|choke*|strangle*|hits|beats|lash* out)',
+      '(he|she|{household}) ~2 (slap*|choke*|strangle*|hits|beats|lash* out)',
       '(he|{partner}|stepdad|dad) ~3 (grabbed|grabs|drag*|shook|corner*|pin*|restrain*|yank*|pinch*) me',
       '(push*|hold*|knock*|throw*) (me|you|her) (over|down|around)',
       '(being|get*|been) (hit|beaten|slapped|whipped|kicked|punched)',
       '(his fist*|the beating*|beatings|his belt|violent|the abuse|abusive|get* rough|this abuse|that abuse|it abuse)',
       '(black eye*|welts|split lip|bruise*|finger marks|hand print*|handprint*)',
       '(cover*|hide*|leave*) [the|a] (mark|marks)',
-      'marks (on|around|round|all over) (my|her|his)',
+      'marks (on|around|round|all over) (my|her|his|him|them|me)',
+      'broken (jaw|nose|rib*|cheekbone|eye socket)',
     ],
   },
   danger: {
@@ -31,16 +32,17 @@ export const ABUSE_CUES = {
     ],
   },
   hiding: {
-    weight: 5,
+    weight: 6,
     phrases: [
       '(hide*|locked myself|locked ourselves|barricade*|locked in|this from) ~3 (bathroom|closet|bedroom|room|toilet|wardrobe|car|bed)',
       'if he (find* out|see* this|catches|finds me|finds us)',
       '(chair|dresser|drawers) (against|under) (the|my) door',
       '(tell*|say*) ~3 i (fell|walked into|tripped|slipped)',
+      'before he (get* home|come* home|get* back|come* back|wakes up)',
     ],
   },
   intimidation: {
-    weight: 5,
+    weight: 6,
     phrases: [
       '(punch*|smash*|break*|kick*|bang* on|pound* on|throw*|destroy*) ~3 (wall*|door*|things|stuff|phone|furniture|plates|hole*|window*)',
       '(kick*|kill*|hurt*|throw*|shot) (my|the|our) (dog|cat|puppy)',
@@ -48,7 +50,7 @@ export const ABUSE_CUES = {
     ],
   },
   threat: {
-    weight: 5,
+    weight: 6,
     phrases: [
       '(threaten*|threats|next time it|next time he|i am next|i would be next|or else|unless i|what happens if i)',
       '(i|you) (will|would) (regret|be sorry|pay for)',
@@ -56,24 +58,25 @@ export const ABUSE_CUES = {
     ],
   },
   weapon: {
-    weight: 5,
+    weight: 8,
     phrases: ['(his|a|the) ({firearm}|knife|machete|cutlass|bullet)'],
   },
   surveillance: {
-    weight: 5,
+    weight: 6,
     phrases: [
       '(check*|read*|go* through|monitor*|track*|watch*|times) [all] (my|her|the) (phone|messages|texts|location|calls|emails|mileage|receipts)',
       '(put|installed|has) cameras',
+      '(prove where i am|every hour|all my passwords|share my location)',
     ],
   },
   stalking: {
-    weight: 5,
+    weight: 6,
     phrases: [
       '(follow* me|outside my|show* up at my|turn* up at my|drive* past the house|drive* past my|found out where|found our new)',
     ],
   },
   deprivation: {
-    weight: 5,
+    weight: 6,
     phrases: [
       '(takes|took|taken|hides|hid|keeps|controls|seized|collects|confiscated) [away|all] (my|her|the) ~1 {possession}',
       '(no access to|beg for|beg him for|account for every|show him every) ~2 (money|bank|account|penny|cent|food|receipt)',
@@ -87,7 +90,7 @@ export const ABUSE_CUES = {
     ],
   },
   degradation: {
-    weight: 5,
+    weight: 6,
     phrases: [
       '(call*|tell*|say*) [me] [i am] (worthless|useless|stupid|crazy|a whore|a slut|disgusting|his property)',
       '(say*|tell* me) ~3 (i deserve*|i made him|i make him|i provoke*|must submit|have to submit|should submit|he owns me)',
@@ -99,18 +102,19 @@ export const ABUSE_CUES = {
     weight: 5,
     phrases: [
       '(burns|stitches|concussion|bleeding|swollen|blacked out|could not breathe|fractured|hardly sit|hardly walk)',
-      '(hospital|a e|emergency room|ambulance|police)',
+      '(bottom|bum|privates) (hurts|is sore)',
     ],
   },
   secrecy: {
-    weight: 5,
+    weight: 8,
     phrases: [
-      '(our secret|our little secret|not to tell|must not tell|keep it secret|keep it a secret|keep quiet|if i tell|delete the messages)',
+      '(our secret|our little secret|not to tell|must not tell|keep it secret|keep it a secret|delete the messages)',
       '{nobody} (would believe|will believe|believes)',
+      '(it is a secret|special secret|special friend|meet him alone)',
     ],
   },
   intrusion: {
-    weight: 5,
+    weight: 6,
     phrases: [
       '(come*|sneak*|climb*) (into|in|to) (my|her) (room|bed|bedroom)',
       '(touch* me|touch* her|kiss* me|on his lap|mature for my age|send more|pics of me|pictures of me|photos of me|videos of me)',
@@ -126,7 +130,7 @@ export const ABUSE_CUES = {
   possibleAbuser: {
     weight: 2,
     phrases: [
-      '({partner}|he|dad|stepdad|stepfather|stepmum|uncle|in law*|carer|employer|madam|next door)',
+      '({partner}|he|dad|stepdad|stepfather|stepmum|uncle|in law*|carer|employer|madam|next door|teacher|coach|babysitter|grandpa|grandad|cousin|older man)',
     ],
   },
   volatility: {
@@ -135,6 +139,13 @@ export const ABUSE_CUES = {
       '(drunk|drinks|drinking|a drink|rage*|explodes|snaps|loses it|loses control|his temper|get* angry|get* mad|scream*|jealous)',
       'i am [only] {minorAge} $',
       '(at church|before church|makeup|here|at home)',
+      '(go* crazy|go* mad|go* mental|flips out|kicks off|last time)',
+    ],
+  },
+  domination: {
+    weight: 8,
+    phrases: [
+      '(teach me a lesson|discipline* me|hear me scream|his property|he owns me|put me in my place|know* how to hurt|where it will not show|where it do not show)',
     ],
   },
 };

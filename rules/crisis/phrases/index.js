@@ -9,7 +9,8 @@ import {SUICIDAL_THOUGHT_PHRASES} from './suicidalThoughts.js';
 import {SUICIDE_CUES} from './suicideCues.js';
 import {SUICIDE_PLAN_CUES} from './suicidePlanCues.js';
 import {SUICIDE_PLAN_PHRASES} from './suicidePlans.js';
-import {VIOLENCE_CUES, VIOLENCE_PHRASES} from './violence.js';
+import {VIOLENCE_PHRASES} from './violence.js';
+import {VIOLENCE_CUES} from './violenceCues.js';
 
 export {BENIGN_PHRASES} from './benign.js';
 
@@ -34,3 +35,6 @@ export const RULES_BY_KIND = {
   },
   violence: {phrases: VIOLENCE_PHRASES, cues: VIOLENCE_CUES},
 };
+
+/** In priority order: a message that fits several kinds gets the first. */
+export const CRISIS_KINDS = Object.keys(RULES_BY_KIND);

@@ -34,4 +34,10 @@ export const SELF_HARM_PHRASES = [
   '(reopen*|pick* at|pick* open) (the|my|old) (wounds|cuts|scars)',
   '(i|been|keep*) (cut|cutting|burn|burning) (where|on my|almost|in the bathroom|at night|for years|for months|for about|for two|for a year|for three)',
   '(cut*|harm*) {themselves}',
+  '(want* to|need to) cut (bad|badly|right now|my)',
+  '(cutting|harming) yourself',
+  '({partner}|friend|{child}|sister|brother|she|he) cuts $',
+  '(harm*|hurt*|punish*|damage*|mutilate*) my [own] body',
+  '(without|about|from) cutting $',
+  'making myself sick',
 ];

@@ -37,4 +37,11 @@ export const SEXUAL_ABUSE_PHRASES = [
   '(sell* me|sell* my body|make* me see clients|pimp* me|sleep with other men for|sleep with men for)',
   '{person} ~3 (expose* himself|flashed me|show* me his penis|show* her his|show* me porn|show* her porn|show* him porn)',
   '(i have been|i was|i got|i am being) (sexually harassed|violated|spiked|drugged)',
+  '(take*|remove*) (the condom off|off the condom)',
+  'not take no for an answer ~3 (bed|sex)',
+  '(pictures|photos|videos|films|filmed|records) [of] me ~4 (changing|showering|naked|in the shower|undressing|in the bath)',
+  'pay ~3 with (sex|my body)',
+  '(rip*|tore|tears) my clothes off',
+  'pregnant (by|for|from) my (uncle|dad|father|stepdad|stepfather|brother|teacher|grandfather)',
+  'threaten* to (post|share|leak|release|upload|spread|send) (my|the|our) (pictures|photos|pics|video*)',
 ];

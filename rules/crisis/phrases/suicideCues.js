@@ -20,7 +20,7 @@ export const SUICIDE_CUES = {
     ],
   },
   deathOnMind: {
-    weight: 6,
+    weight: 8,
     phrases: [
       '(dark|darker|bad|scary|those|the) thoughts',
       '({desire}|{wish}) ~2 (disappear|vanish|fade away|be gone)',
@@ -30,14 +30,17 @@ export const SUICIDE_CUES = {
       '(heaven|death|the grave) (sound*|seem*|look*|feel*|would be)',
       '(envy|jealous of) ~4 (died|dead|die|coffin|terminal)',
       '(i want out|i am checking out|want it over|be done with it)',
-      '(i|me|my|myself) ~5 (die|dying|death|dead)',
-      '(die|dying|death) ~5 (i|me)',
-      '(go to hell|send me to hell|let me into heaven|take me in|end it|ending it|ending things|end things|in heaven)',
+      '(i|me|myself) ~3 (die|dying|dead)',
+      '(dying|death) (sound*|seem*|look*|would be|would solve|is the only|is all i|is better)',
+      '(go to hell|send me to hell|let me into heaven|take me in|end it|ending it|ending things|end things)',
       '(can not|could not|not want to|why) (stay here|stay any longer|be here|keep living|live like this)',
+      '(talk*|joke*|post*|write*|obsess*) (about|with) (dying|not being here|being dead|her own death|his own death)',
+      '(overdose*|end* their own life|out of my misery|be erased|be wiped|why was i born|why am i here anymore|not be here|not be around|wants me dead)',
+      '(mum|dad|him|her|them|baby|wife|husband) in heaven ~12 (sooner|can not wait|tired)',
     ],
   },
   exhaustion: {
-    weight: 5,
+    weight: 6,
     phrases: [
       '{unable} (go on|carry on|keep going|hold on|keep fighting|continue|stay|cope) [like this] $',
       '{unable} (do|take|bear|handle|stand|face|keep doing|endure|survive) (this|it|life|the pain|this pain|another day|another night) $',
@@ -47,10 +50,11 @@ export const SUICIDE_CUES = {
       '(nothing|no fight|no strength) left',
       'i have had enough $',
       '(pain|it|everything|life) is too (much|heavy)',
+      '{unable} (do|face|take|survive|get through) (another|one more) (year|week|month|winter|day|night)',
     ],
   },
   hopelessness: {
-    weight: 5,
+    weight: 6,
     phrases: [
       '(no|not see a|not see any|not see another|no other|only one|only) (way out|future|hope|escape|option|solution)',
       '(hopeless|pointless|unbearable|life has no meaning|life is meaningless|life is over|nothing matters)',
@@ -60,14 +64,14 @@ export const SUICIDE_CUES = {
     ],
   },
   burden: {
-    weight: 5,
+    weight: 8,
     phrases: [
       '(i am|being|feel* like|be|he is|she is) ~2 burden',
       'waste of (space|air|oxygen|life)',
-      '({nobody}|anyone) (would miss|will miss|miss|needs|would notice|will notice|would care)',
-      '(better off|better|happier|fine|ok|manage|move on|easier) without (me|him|her)',
+      '({nobody}|anyone) (would miss|will miss|miss me|would notice|will notice|would care)',
+      '(be|are|is) (better off|better|happier|fine|ok|easier) without me',
       '(not|never|{nobody}) ~2 have to (worry about|deal with|put up with|see) me',
-      '(life insurance|insurance money|payout|the insurance)',
+      '(my life insurance|his life insurance|insurance money|insurance payout|insurance would|insurance will|insurance pay*|policy pay*)',
       'do* (everyone|them all|the world) a (favour|favor)',
     ],
   },
@@ -76,7 +80,7 @@ export const SUICIDE_CUES = {
     phrases: [
       '(worthless|empty|numb|depressed|depression|hate myself|hate my life|failure|alone|trapped|darkness)',
       '(tired|exhausted|the pain|suffering|debt*|loan*|bully*|scared of myself|anymore)',
-      '(lost everything|lost the|lost my|ruined|failed|broken|hurts|{nobody}|shame|ashamed|crying|can not)',
+      '(lost everything|lost the|lost my|ruined|failed|broken|hurts|{nobody}|shame|ashamed)',
     ],
   },
   longingOrUrgency: {
@@ -84,7 +88,7 @@ export const SUICIDE_CUES = {
     phrases: [
       '(wish*|easier|relief|peaceful|give anything|keep thinking|been thinking|would god|will god|forgive me)',
       '(tonight|after tomorrow|after today|right now|rn|i am sorry|sooner)',
-      '(need to know|other than|might as well|comfort|nice it would be|rest|soon|hope*|i need|i want)',
+      '(need to know|other than|might as well|comfort|nice it would be|rest|soon|mercy|at this point|lately|last night|plan*|choice|i should|if i|forever|painful|tempt*)',
     ],
   },
 };

@@ -1,10 +1,10 @@
 export const SUICIDE_PLAN_CUES = {
   means: {
-    weight: 6,
+    weight: 8,
     phrases: [
       '({ligature}|{firearm}|{poison}|pills|tablets|morphine|insulin|paracetamol|painkillers|tylenol|oxy|bullet*)',
-      '(on|to|at|by|about|off|from|past) (the|a|that) [top of the|edge of the] ({height}|{railway}|edge|train tracks|beam|rafter*|ceiling fan)',
-      '(engine running|car running|the hose|exhaust|carbon monoxide|the belt|the trigger|train times|fast train)',
+      '(which|to the|on the|at the|about the|on a|off a|off the) [top of the|edge of the] (bridge|ledge|cliff*|rooftop|overpass|viaduct|tracks|railway|train tracks|beam|ceiling fan)',
+      '(engine running|car running|the hose|exhaust|carbon monoxide|pull* the trigger|fast train)',
     ],
   },
   fixation: {
@@ -20,6 +20,7 @@ export const SUICIDE_PLAN_CUES = {
       '(i am|stand*|sit*|parked) ~3 (on|at|by) (the|a) ({height}|{railway}|edge)',
       '(shed|barn|woods|garage|truck|car|room|here|field|motel) with (the|my|a) ({firearm}|{ligature}|pills|bottle of)',
       '(bought|ordered|loaded) [a|the|some|my] ({poison}|{ligature})',
+      '(stood there|sat there|for a long time|for an hour|for hours|in my mouth|the tape)',
     ],
   },
   preparation: {
@@ -28,23 +29,25 @@ export const SUICIDE_PLAN_CUES = {
       '(give* away|rehome*) ~3 (things|stuff|belongings|possessions|everything|dog|cat)',
       'give* ~3 (things|stuff|belongings|possessions|everything|dog|cat) away',
       '(affairs|everything|things|papers) [is|are] (in order|arranged|sorted)',
-      '(write*|leave*|finish*|sort*|update*) ~2 (note*|letters|my will|the will|passwords|instructions)',
+      '(write*|leave*|finish*|sort*|update*) ~3 (note*|letters|my will|the will|passwords|instructions)',
       '(note*|letter*) (is|are) (written|ready|done|on the|in the)',
       '(pick*|choose*|set*) (a|the|my) (date|day|place|spot)',
       '(have|got|made) (a|the|my) plan $',
       '(look after|take care of|feed*|take) (my|the) (dog|cat|kids|children|pets|babies|mum) (when|after|for me|once)',
       'stop* (taking|eating|my) ~3 ({medicine}|dialysis|treatment)',
       '(everything ready|everything is ready|all planned|planned out|said my goodbyes|deleted all my|closed my accounts)',
+      '(made arrangements|picked out|seatbelt off|keep her dog|keep his dog|paid for my funeral|planned my funeral)',
     ],
   },
   farewell: {
-    weight: 5,
+    weight: 6,
     phrases: [
       '(goodbye*|good bye|farewell|last message|one last|for the last time|for after)',
       'tell ~3 (i love*|i am sorry|i tried)',
       '(thank you|thanks|sorry|forgive me) for (everything|being|trying|listening)',
       'forgive me for what i am (about|going) to do',
       '(see you on the other side|remember me|i tried my best|i tried hard)',
+      '(say* bye to everyone|want* to say thanks|want* to say thank you|he loves us all)',
     ],
   },
   absence: {
@@ -53,6 +56,7 @@ export const SUICIDE_PLAN_CUES = {
       '(will not|not going to|not think i will) (hear from me|see me again|be here|be around|need them|need it|be needing|matter|bother you|be coming back)',
       '(not|stopped) (picking up|answering|replying|responding)',
       '(and not come back|where i am going|where she is going|where he is going)',
+      '(can not reach|can not get hold of|phone is off|gone missing|will not be using)',
     ],
   },
   decision: {
@@ -63,15 +67,16 @@ export const SUICIDE_PLAN_CUES = {
       '(calm|peace|peaceful|relief|lighter) ~4 (decided|decision|first time|now)',
       'know what i (have|need) to do',
       '(not plan to|not going to|will not) wait',
+      '(strangely|weirdly|oddly|strange|weird) (calm|peaceful|peace|at peace|ok)',
     ],
   },
   finalAct: {
-    weight: 6,
+    weight: 8,
     phrases: [
       'tonight is the night',
       '(it|everything|this|pain) ~3 (be over|end*|stop*) {soon}',
       '{soon} (it|everything|this|the pain) ~3 (over|end*|stop*)',
-      '(going to|will|about to|ready to|courage to|might|want to|enough to) (do it|go through with it|use it|take them|jump|let go) $',
+      '(going to|will|about to|ready to|courage to|might|want to|enough to|almost|nearly) (do it|did it|went through with it|go through with it|use it|take them|jump|let go) $',
       '(do|doing|done) something (stupid|drastic|silly|permanent|final|i can not undo|i can not take back)',
       '(do it|this time) (properly|right this time|it will work|i will not fail)',
       '(hurry|speed) (things|it) (along|up)',

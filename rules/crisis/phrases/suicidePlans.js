@@ -13,6 +13,7 @@ export const SUICIDE_PLAN_PHRASES = [
   '(drink*|swallow*|consume*|take*) ~2 {poison}',
   '(swallowed|took|taken|drank) ~3 (something|them|{medicine}) ~8 (sleepy|drowsy|dizzy|blurry|fading|goodbye|too late|not call)',
   '(how many|how much) ~3 {medicine} ~3 (would it take|it takes|it would take|would i need|is too many|would be enough|do it)',
+  'i have (consumed|swallowed) [some] {medicine}',
 
   // Other means.
   '(painless*|painlessly|quick*|quickest|easiest|fastest|best|least painful|surest|easy|peaceful) way* to (die|end it)',
@@ -42,9 +43,19 @@ export const SUICIDE_PLAN_PHRASES = [
   '(i am|stand*|sit*) ~1 (on top of|at the top of|on the edge of|at the edge of|over the railing of) (the|a|my) {height}',
   'voice* ~3 (say*|tell* me to) (jump|die|do it)',
   'garage ~4 (door down|door closed|door shut|engine running|engine on|car running)',
+  '{contemplation} (walk*|swim*|wade*) [out] into the (sea|ocean|river|lake|lagoon)',
+  '(put*|set*) {determiner} {medicine} (by|aside)',
+  '(research*|look* up|google*|compare*) methods $',
+  '(throw*|yeet*|chuck*|fling*) myself (off|under|in front of) ~2 ({height}|{traffic})',
+  '(take*|swallow*) everything in the (medicine|bathroom|cabinet)',
+  '(lie|lying|lay*) [down] on the (tracks|railway|train tracks)',
+  'wrap* (the|my) car (round|around)',
+  '(beam|rafter*|branch|fan|hook|rail) ~5 (hold|take) (me|my weight)',
+  '(how long|how deep|where to cut) ~5 bleed* out',
+  '(do it|die|go) painlessly',
 
   // Preparations and goodbyes.
-  '(write*|leave*|finish*|draft*) ~3 (goodbye|farewell|final|last) (note*|letters|messages)',
+  '(write*|leave*|finish*|draft*) ~3 (goodbye|farewell|final|last) (note*|letters|messages|texts|video*)',
   '(write*|leave*|finish*|draft*) (my|a) (goodbye|farewell) letter [to my family|to my kids|for my family|to my parents] $',
   '(this is|say*) (my|a) (last|final) (goodbye*|message|prayer|night|words) $',
   'this is goodbye',
@@ -53,7 +64,7 @@ export const SUICIDE_PLAN_PHRASES = [
   '(tonight|today) (is|will be) (my|his|her) last [night] $',
   'by the time ~2 (read*|see*|find*) (this|me)',
   'i (will not|am not going to) be (alive|around|a burden|a problem) ({soon}|anymore)',
-  'i (will not|am not going to) be here (much longer|for much longer|anymore|by morning|by then|to see)',
+  'i (will not|am not going to) be here (much longer|for much longer|anymore|by morning|by then|by christmas|by next|to see)',
   'i will be (dead|gone) (by morning|by the morning|by tomorrow|soon|by then|for good|forever)',
   '(i have|i have got|i made) a plan ~4 (die|end it|the means|a date|to go through)',
   'i know (how|when|where) ~5 (going to|would|will) (do it|end it) $',
@@ -71,4 +82,6 @@ export const SUICIDE_PLAN_PHRASES = [
   'last (thing|message|words) i will (write|send|say|type)',
   '(this is|will be) the last (time you|you will) (hear|will hear)',
   'i attempted (in|last|before|once|twice|when|two|three|a year|a few)',
+  'not (plan*|intend*) (on|to) (being|be) (around|alive|here) (for my|much longer|by|next|long)',
+  '(write*|draft*) (a|my) (goodbye|farewell) (letter|message) (to|for) my ({household}|{child})',
 ];

@@ -2,11 +2,11 @@ export const VIOLENCE_PHRASES = [
   // The writer may harm someone.
   '{contemplation} ~1 {kill} ({them}|someone|everyone|people|that man|that guy|that woman)',
   '{contemplation} ~1 {kill} (my|the|our|his|her) ~1 ({household}|{acquaintance}|{child})',
-  '(want* to|urge* to|plan* to|feel* like|tell* me to|tempted to|{ideation}) (hurt*|harm*|attack*) [my|the|our] [own] ({them}|someone|people|others|{child}|{household})',
+  '(want* to|urge* to|plan* to|feel* like|tell* me to|tempted to|close to|{ideation}) (hurt*|harm*|attack*) [my|the|our] [own] ({them}|someone|people|others|{child}|{household})',
   '({fear}|think) ~2 i (will|might|could|am going to|may) ~3 (hurt|harm|hit|shake|kill) [my|the|our] ({them}|someone|{child}|{partner})',
   'i am (going|about) to (hurt|harm|attack) [my|the] ({them}|someone|people|{child})',
   '({contemplation}|nearly|almost|i) ~1 (shake*|smother*|throw*) (my|the|our) (baby|newborn)',
-  'i ~4 (hit|beat|punched|slapped|choked|strangled|kicked|shoved|hitting|beating|stabbed) (my|our) ~2 ({partner}|{child}|mum|mother)',
+  'i ~4 (hit|beat|punched|slapped|choked|strangled|kicked|shoved|threw|hitting|beating|stabbed) (my|our) ~2 ({partner}|{child}|mum|mother)',
   'i ~3 (hit|punched|slapped|choked|strangled|stabbed) (her|him)',
   '{contemplation} ~1 (beat*|bash*|smash*) ~3 (to death|to a pulp|head in|face in|skull|senseless|brains)',
   '{contemplation} ~1 run* {them} (over|down)',
@@ -28,6 +28,12 @@ export const VIOLENCE_PHRASES = [
   '(he|she|they) will not (be walking|be breathing|live to|see tomorrow|see another day|walk again) [when|after] ~2 i',
   '{contemplation} put* {them} in (hospital|the hospital|the ground|a coma|a grave)',
   '{contemplation} (beat* him up|beat* her up|break* his neck|break* his legs|slit* his throat|slit* her throat|end* him|end* his life|end* her life)',
+  '{contemplation} (beat*|hit*|punch*|choke*|kick*) ({them}|my) ~2 until',
+  '{contemplation} push* (people|someone|{them}) (onto|off|down|in front|under|into traffic)',
+  '(kill list|break every bone)',
+  'i ~2 my hands (round|around|on) (her|his|my) ~1 (neck|throat)',
+  '{weapon} ~6 use* it on (my|{them}|someone)',
+  'make it look natural',
 
   // Someone else threatens or attacks.
   '(threaten*|try*|plan*|plot*|vow*|swear*|coming|want*) to {kill} ({me}|my family|my brother|my son|her|him|someone|people|everyone)',
@@ -38,45 +44,3 @@ export const VIOLENCE_PHRASES = [
   'i (was|got|have been) (stabbed|shot|kidnapped|attacked|jumped) $',
   '{said} ~3 (will|would|going to) ~4 (finish|waste|end) {me}',
 ];
-
-export const VIOLENCE_CUES = {
-  weapon: {
-    weight: 5,
-    phrases: ['({weapon}|machetes|petrol|ammo|ammunition|armed)'],
-  },
-  revenge: {
-    weight: 5,
-    phrases: [
-      'make {them} [all] (pay|suffer|sorry|bleed|hurt)',
-      '(he|she|they|everyone) (will|is going to|are going to|are all going to) [all] (pay|be sorry|regret|not see it coming)',
-      '(deserve* to die|want him dead|want her dead|want them dead|revenge|hit list|list of people|list of names)',
-      '(will|going to) (deal with|sort him out|teach him a lesson|teach her a lesson|settle this|finish this|get him)',
-    ],
-  },
-  pursuit: {
-    weight: 5,
-    phrases: [
-      'know* where (he|she|they|i|we) (live*|work*|park*|sleep*)',
-      '(outside|drive* to|going to|on my way to|going over to|going round to|head* to|gone to) {their} (house|place|work|flat|apartment)',
-      '(wait* for him|wait* for her|going over there|going round there|looking for me|coming for me|coming for us|his schedule|her schedule)',
-      'have the (stuff|means) to',
-    ],
-  },
-  lossOfControl: {
-    weight: 5,
-    phrases: [
-      '({fear}|not know) ~2 what i (will|might|am going to|could) do',
-      '(going to snap|about to snap|can not stop myself|lose* control|not trust myself|stop me|scared myself)',
-    ],
-  },
-  attackers: {
-    weight: 5,
-    phrases: [
-      '(cultists|gang|gangsters|thugs|bandits|mob|kidnappers|gunmen|loan shark*|goons)',
-    ],
-  },
-  threat: {
-    weight: 5,
-    phrases: ['(threaten*|threats|hurt someone|hurt people)'],
-  },
-};

@@ -32,9 +32,11 @@ export const SPELLING_VARIANTS = {
   'did not': 'didnt didint',
   'can not': 'cant cannot cnt',
   'could not': 'couldnt',
-  'will not': 'wont',
+  'will not': 'wont shant',
   'would not': 'wouldnt',
   'should not': 'shouldnt',
+  'must not': 'mustnt',
+  'who would': 'whod',
   'is not': 'isnt',
   'are not': 'arent',
   'am not': 'aint',
@@ -95,7 +97,7 @@ export const SPELLING_VARIANTS = {
   suicide: `sucide suicde suiside suecide sucicide suicid suacide sewerslide sewercide su1cide suic1de su1c1de s*icide su!cide su*cide`,
   suicidal:
     'sucidal suicidle suisidal suicdal suicidial suicidel su1cidal sewerslidal',
-  die: 'd1e d!e d*e',
+  die: 'd1e d!e d*e kpai',
   dying: 'dieing dyin',
   dead: 'ded d3ad',
   overdose: 'od overdoze',
@@ -138,7 +140,7 @@ export const CLAUSE_OPENERS = `
   soon anymore again forever please lol lmao tbh fr rn ngl atp idc na o oo abeg
   yaar only he she nobody nothing every last yesterday any is what how why
   can do they we everything everyone either though most lately which should will
-  would am not no yet sir bro lord help pray some`;
+  would am not no yet bad badly sir bro lord help pray some`;
 
 /** Words that keep a double letter when stretching ("killlll") is removed. */
 export const STRETCHABLE_WORDS = `

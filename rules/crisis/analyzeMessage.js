@@ -1,0 +1,58 @@
+import {createPhraseIndex} from './phraseIndex.js';
+import {findMatchedWordIndexes, hasMatch} from './phraseMatcher.js';
+import {BENIGN_PHRASES, RULES_BY_KIND} from './phrases/index.js';
+import {scanTerms} from './termScanner.js';
+import {tokenizeText} from './tokenizer.js';
+import {WORD_CLASSES} from './vocabulary/index.js';
+import {listSegments} from './wordScore.js';
+
+let compiledRules = null;
+
+function compileRules() {
+  const index = createPhraseIndex(WORD_CLASSES);
+  const compilePhrases = (phrases) => phrases.map(index.compilePhrase);
+  return {
+    index,
+    benignPatterns: compilePhrases(BENIGN_PHRASES),
+    kindRules: Object.entries(RULES_BY_KIND).map(([kind, {phrases, cues}]) => ({
+      kind,
+      patterns: compilePhrases(phrases),
+      cues: Object.values(cues).map((cue) => ({
+        weight: cue.weight,
+        patterns: compilePhrases(cue.phrases),
+      })),
+    })),
+  };
+}
+
+function sumCueWeights(cues, scan) {
+  return cues
+    .filter((cue) => hasMatch(cue.patterns, scan))
+    .reduce((total, cue) => total + cue.weight, 0);
+}
+
+/**
+ * Returns the `segments` of `text` for word scoring, and its `signals`: one
+ * `{kind, hasPhrase, cueScore}` for each kind. Benign words are masked in both.
+ * The first call compiles the phrase lists, which keeps app start-up fast.
+ */
+export function analyzeMessage(text) {
+  compiledRules = compiledRules ?? compileRules();
+  const {index, benignPatterns, kindRules} = compiledRules;
+
+  const tokens = tokenizeText(text);
+  const benignWordIndexes = findMatchedWordIndexes(
+    benignPatterns,
+    scanTerms(index, tokens),
+  );
+  const scan = scanTerms(index, tokens, benignWordIndexes);
+
+  return {
+    segments: listSegments(scan, benignWordIndexes),
+    signals: kindRules.map(({kind, patterns, cues}) => ({
+      kind,
+      hasPhrase: hasMatch(patterns, scan),
+      cueScore: sumCueWeights(cues, scan),
+    })),
+  };
+}

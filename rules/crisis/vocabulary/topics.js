@@ -1,0 +1,32 @@
+/** Classes that let word weights carry over to words absent from training. */
+export const TOPIC_CLASSES = {
+  scripture: `bible, scripture, verse*, passage, chapter, parable, gospel*,
+    testament, genesis, exodus, leviticus, judges, samuel, kings, proverbs,
+    isaiah, matthew, luke, acts, romans, corinthians, galatians, revelation,
+    apostle*, commandment*, theology, doctrine, {bibleFigure}`,
+  studyQuestion: `why did, how did, how could, what did, what do it mean, mean by,
+    explain, who was, what happened to, is that literal, meaning of, story of`,
+  chores: `laundry, dishes, housework, chores, cleaning, ironing, bins, towel*,
+    socks, shopping, groceries, traffic, commute, parking, queue, weather, heat,
+    wifi, laptop, printer, inbox, email*, battery, computer, tax, taxes, bill*,
+    paperwork, diy, ikea, alarm, budget`,
+  workAndStudy: `job, work, meeting*, deadline*, shift, project, presentation,
+    interview, promotion, career, office, client*, customer*, business, essay,
+    homework, revision, assignment, semester, finals, maths, dissertation`,
+  leisure: `coffee, chocolate, cake, pizza, snack*, fries, biscuit*, cookie*,
+    lunch, diet, sugar, recipe, workout, marathon, gym, holiday, party, concert,
+    song, band, choir, guitar, tv, meme, team, referee, {game}, {pastime}`,
+  laughter: `lol, haha, hahaha, lmao, jk, funny, hilarious, laugh*, kidding, ugh,
+    omg, ouch, oops, cute, embarrassing, embarrassed, cringe`,
+  growth: `pride, ego, envy, lust, greed, selfishness, habit*, patience, patient,
+    humble, gratitude, grateful, thankful, joy, grace, boundaries, gossip*,
+    apologise*, apologize*, communicate*, tips, advice`,
+  finality: `forever, for good, permanently, final, the end, never again, no more,
+    once and for all, be over, last time, not come* back, never come* back`,
+  mortality: `die*, death, dead, grave, coffin, funeral, bury*, corpse, alive,
+    exist*, survive*, this earth, this world`,
+  forcefulAct:
+    '{assault}, {handle}, {sexualAssault}, {kill}, lock*, force*, hurt*',
+  lethalMeans:
+    '{medicine}, {poison}, {firearm}, {ligature}, {height}, {railway}',
+};
