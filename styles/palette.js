@@ -21,6 +21,8 @@ export const LIGHT_COLORS = {
   error: '#a3262a',
   errorFill: '#fbe7e5',
   flame: '#b4501e',
+  reward: '#6d4a00',
+  rewardFill: '#f7e7bd',
   scrim: 'rgba(15, 26, 27, 0.5)',
   shadow: 'rgba(10, 95, 89, 0.14)',
   dimensions: {
@@ -53,6 +55,8 @@ export const DARK_COLORS = {
   error: '#ffa9a3',
   errorFill: '#3d1f20',
   flame: '#f0a070',
+  reward: '#f7e7bd',
+  rewardFill: '#4a3a14',
   scrim: 'rgba(0, 0, 0, 0.65)',
   shadow: 'rgba(0, 0, 0, 0.3)',
   dimensions: {

@@ -1,3 +1,5 @@
+import {usePlayerStats} from './usePlayerStats.js';
+
 export function useStreakDays() {
-  return 0;
+  return usePlayerStats().data?.streakDays ?? 0;
 }

@@ -1,1 +1,104 @@
-export const play = {};
+export const play = {
+  gameTitle: '%{category} · %{mode}',
+  unsentTitle: 'Game result: %{game}',
+  xp: '%{xp} XP',
+  xpGain: '+%{xp} XP',
+  answers: {true: 'True', false: 'False'},
+  categories: {
+    'old-testament': 'Old Testament',
+    'new-testament': 'New Testament',
+    people: 'People',
+    places: 'Places',
+    quotes: 'Quotes',
+  },
+  modes: {
+    classic: {name: 'Classic', description: '20 cards at your own pace'},
+    timed: {name: 'Timed', description: '60 seconds on the clock'},
+    'sudden-death': {
+      name: 'Sudden Death',
+      description: 'One miss ends the game',
+    },
+  },
+  streak: {
+    days: '%{count}-day streak',
+    start: 'Finish a game today to start one.',
+    extend: 'Play today to keep it going.',
+    extended: 'You’ve played today. See you tomorrow.',
+    lastSevenDays: 'The last seven days',
+    played: '%{day}: played',
+    notPlayed: '%{day}: not played',
+  },
+  home: {
+    category: 'Category',
+    mode: 'Mode',
+    start: 'Start game',
+    offline: 'You’re offline. New cards need a connection.',
+    bests: 'Personal bests',
+    bestsUnit: 'XP in one game',
+    best: 'Best %{score}',
+    bestLabel: '%{game}: best %{score} XP',
+    noBestLabel: '%{game}: no score yet',
+  },
+  game: {
+    progress: '%{cardNumber} / %{cardCount}',
+    progressLabel: 'Cards answered',
+    secondsLeft: 'Seconds left',
+    runLength: '%{count} in a row',
+    emptyTitle: 'No cards here yet',
+    emptyMessage: 'Try another category, or check back soon.',
+    chooseCategory: 'Choose a category',
+    showResults: 'See results',
+    correctCount: {
+      zero: 'No cards answered',
+      one: '%{correctCount} of 1 correct',
+      other: '%{correctCount} of %{count} correct',
+    },
+    endings: {
+      completed: 'That’s every card',
+      missed: 'That ends the run',
+      timeout: 'Time’s up',
+    },
+  },
+  feedback: {
+    hintTitle: 'True or false?',
+    hint: 'Swipe right for True and left for False, or use the buttons.',
+    correct: {
+      true: 'Correct, it’s true: +%{xp} XP',
+      false: 'Correct, it’s false: +%{xp} XP',
+    },
+    incorrect: {
+      true: 'Not quite. That was true.',
+      false: 'Not quite. That was false.',
+    },
+    bonus: 'Correct. %{runLength} in a row: +%{xp} XP',
+  },
+  quit: {
+    title: 'End this game?',
+    message: 'You keep the %{xp} XP you have earned so far.',
+    timedMessage:
+      'The clock is still running. You keep the %{xp} XP you have earned so far.',
+    confirm: 'End game',
+    cancel: 'Keep playing',
+  },
+  results: {
+    headlines: {
+      perfect: 'Not one missed',
+      high: 'Well played',
+      medium: 'Good going',
+      low: 'Every card teaches something',
+    },
+    newBest: 'New best',
+    best: 'Your best: %{score} XP',
+    correctAnswers: 'Correct answers',
+    correctDetail: '%{count} × %{xp} XP',
+    bonuses: 'Five-in-a-row bonus',
+    bonusDetail: '%{count} × %{xp} XP · longest run %{runLength}',
+    missed: {
+      one: '1 card to look at again',
+      other: '%{count} cards to look at again',
+    },
+    playAgain: 'Play again',
+    notSent:
+      'This result hasn’t been sent yet. It’s safe on this phone and will count for the day you played.',
+  },
+};
