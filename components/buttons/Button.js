@@ -12,6 +12,7 @@ const VARIANTS = {
   danger: {fill: 'urgent', border: 'urgent', content: 'onUrgent'},
   dangerText: {content: 'error'},
   onHero: {fill: 'onHero', border: 'onHero', content: 'hero'},
+  onHeroOutline: {fill: 'hero', border: 'onHero', content: 'onHero'},
   onUrgent: {fill: 'onUrgent', border: 'onUrgent', content: 'urgent'},
   onUrgentOutline: {fill: 'urgent', border: 'onUrgent', content: 'onUrgent'},
 };

@@ -166,14 +166,23 @@ export function tryEnrollmentChange(enrollment, change, memberEnrollments) {
   }
 }
 
-/** Returns the time of the latest change that `enrollment` records. */
-export function getLastChangeTimeMs(enrollment) {
-  const times = [
+/** Returns an ISO 8601 time from `nowMs` that is after every change recorded. */
+export function createChangeTime(enrollment, nowMs) {
+  const recordedTimes = [
     enrollment.startedAt,
     enrollment.statusChangedAt,
     enrollment.paceChangedAt,
     ...enrollment.completions.map(({completedAt}) => completedAt),
     ...Object.values(enrollment.undoneAtByLessonId),
   ];
-  return Math.max(...times.filter(Boolean).map(Date.parse));
+  const latestTimeMs = Math.max(
+    ...recordedTimes.filter(Boolean).map(Date.parse),
+  );
+  return new Date(Math.max(nowMs, latestTimeMs + 1)).toISOString();
+}
+
+export function canUndoCompletion(enrollment, lessonId, memberEnrollments) {
+  const {completedAt} = findCompletion(enrollment, lessonId);
+  const change = {type: 'undo', lessonId, changedAt: completedAt};
+  return tryEnrollmentChange(enrollment, change, memberEnrollments) !== null;
 }

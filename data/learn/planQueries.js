@@ -1,0 +1,87 @@
+import {queryOptions} from '@tanstack/react-query';
+import {ignoreCacheWriteError} from '../store/errors.js';
+
+// Small enough that a batch of long chapters stays within the API's verse limit.
+const REFERENCES_PER_REQUEST = 25;
+
+export function getCatalogueQuery({api}) {
+  return queryOptions({
+    queryKey: ['public', 'plans'],
+    queryFn: async () => (await api.get('/plans')).items,
+  });
+}
+
+async function fetchVersesByReference(api, translation, references) {
+  const requests = [];
+  for (
+    let start = 0;
+    start < references.length;
+    start += REFERENCES_PER_REQUEST
+  ) {
+    requests.push(
+      api.post(`/scripture/${translation}/passages`, {
+        references: references.slice(start, start + REFERENCES_PER_REQUEST),
+      }),
+    );
+  }
+  const passages = (await Promise.all(requests)).flatMap(({items}) => items);
+  return Object.fromEntries(
+    passages.map(({reference, verses}) => [reference, verses]),
+  );
+}
+
+async function fetchPlanContent(api, plan, translation) {
+  const {items: lessons} = await api.get('/lessons', {planId: plan.id});
+  const references = [...new Set(lessons.flatMap(({passages}) => passages))];
+  return {
+    version: plan.version,
+    translation,
+    lessons,
+    versesByReference: await fetchVersesByReference(
+      api,
+      translation,
+      references,
+    ),
+  };
+}
+
+function getContentKey(plan) {
+  return `planContent/${plan.id}`;
+}
+
+function isCurrentContent(content, plan, translation) {
+  return (
+    content?.translation === translation && content.version >= plan.version
+  );
+}
+
+/** Resolves once the lessons of `plan` and their passages are on the device. */
+export async function storePlanContent({api, cache}, plan, translation) {
+  const key = getContentKey(plan);
+  if (!isCurrentContent(await cache.read(key), plan, translation)) {
+    await cache.write(key, await fetchPlanContent(api, plan, translation));
+  }
+}
+
+/** The query for `{lessons, versesByReference, translation}` of `plan`. */
+export function getPlanContentQuery({api, cache}, plan, translation) {
+  return queryOptions({
+    queryKey: ['planContent', plan.id, plan.version, translation],
+    async queryFn({client, queryKey}) {
+      const storedContent = await cache.read(getContentKey(plan));
+      if (isCurrentContent(storedContent, plan, translation)) {
+        return storedContent;
+      }
+      if (storedContent) {
+        // The outdated copy stays readable during the request, and if it fails.
+        client.setQueryData(queryKey, storedContent, {updatedAt: 0});
+      }
+      const content = await fetchPlanContent(api, plan, translation);
+      await cache
+        .write(getContentKey(plan), content)
+        .catch(ignoreCacheWriteError);
+      return content;
+    },
+    staleTime: 0,
+  });
+}

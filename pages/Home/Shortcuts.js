@@ -1,0 +1,51 @@
+import {useNavigation} from '@react-navigation/native';
+import {formatReference} from '@threefold/rules/references.js';
+import {ShortcutTile} from '../../components/learn/ShortcutTile.js';
+import {Row} from '../../components/layout/Flex.js';
+import {getText} from '../../logic/localization/index.js';
+import {useStreakDays} from '../../logic/play/useStreakDays.js';
+import {useReadingPosition} from '../../logic/reader/useReadingPosition.js';
+import {LinkCard} from './LinkCard.js';
+
+export function Shortcuts() {
+  const navigation = useNavigation();
+  const {position} = useReadingPosition();
+  const streakDays = useStreakDays();
+
+  return (
+    <>
+      <LinkCard
+        icon="menu-book"
+        overline={getText(
+          position ? 'learn.home.continueReading' : 'learn.home.startReading',
+        )}
+        title={
+          position
+            ? formatReference({book: position.book, chapter: position.chapter})
+            : getText('learn.home.openBible')
+        }
+        onPress={() =>
+          navigation.navigate('ReadTab', {screen: 'Reader', pop: true})
+        }
+        testID="home.continueReading"
+      />
+      <Row isWrapping>
+        <ShortcutTile
+          icon="forum"
+          title={getText('common.tabs.reflect')}
+          subtitle={getText('learn.home.reflectHint')}
+          onPress={() => navigation.navigate('ReflectTab')}
+          testID="home.reflect"
+        />
+        <ShortcutTile
+          icon="local-fire-department"
+          iconColor="flame"
+          title={getText('learn.home.streak', {count: streakDays})}
+          subtitle={getText('learn.home.streakHint')}
+          onPress={() => navigation.navigate('PlayTab')}
+          testID="home.streak"
+        />
+      </Row>
+    </>
+  );
+}
