@@ -5,25 +5,31 @@ import {getChapterKey, readCachedChapter} from './chapterCache.js';
 // Both functions return a Map of reference to text. The text is null where
 // `translation` omits the verse.
 
+function groupByChapter(translation, locations) {
+  const locationsByKey = new Map();
+  for (const location of locations) {
+    const key = getChapterKey({...location, translation});
+    locationsByKey.set(key, [...(locationsByKey.get(key) ?? []), location]);
+  }
+  return [...locationsByKey.values()];
+}
+
 /** A location whose chapter is not cached has no entry. */
 export async function readCachedVerseTexts(store, translation, locations) {
-  const recordsByKey = new Map();
   const texts = new Map();
-  for (const location of locations) {
-    const chapterId = {...location, translation};
-    const key = getChapterKey(chapterId);
-    if (!recordsByKey.has(key)) {
-      recordsByKey.set(key, await readCachedChapter(store, chapterId));
-    }
-    const record = recordsByKey.get(key);
-    if (record) {
-      const verse = findVerse(record, location.verse);
-      texts.set(formatReference(location), verse?.text ?? null);
+  for (const group of groupByChapter(translation, locations)) {
+    const record = await readCachedChapter(store, {...group[0], translation});
+    for (const location of record ? group : []) {
+      texts.set(
+        formatReference(location),
+        findVerse(record, location.verse)?.text ?? null,
+      );
     }
   }
   return texts;
 }
 
+/** Takes up to `PASSAGE_BATCH_MAX_REFERENCES` locations. */
 export async function fetchVerseTexts(api, translation, locations) {
   const {items} = await api.post(`/scripture/${translation}/passages`, {
     references: locations.map(formatReference),

@@ -76,6 +76,10 @@ export function createStandInServices({state = new Map(), onCall} = {}) {
     screenPrivacy: {
       setEnabled: (isEnabled) => state.set('screenPrivacy', isEnabled),
     },
+    screenReader: {
+      isEnabled: () => state.get('isScreenReaderEnabled') ?? false,
+      subscribe: () => () => {},
+    },
     share: {
       shareText: (text) => recordCall('shareText', text),
       shareFile: (file) => recordCall('shareFile', file),

@@ -1,7 +1,6 @@
 export const reader = {
   title: 'Read',
   unavailableOffline: 'Chapter unavailable offline',
-  notInTranslation: 'Not in this translation',
   choosePassage: '%{reference}. Choose a book and chapter',
   previousChapter: 'Previous chapter',
   nextChapter: 'Next chapter',
@@ -11,7 +10,7 @@ export const reader = {
   hasNote: 'Has a note.',
   isBookmarked: 'Bookmarked.',
   verseOmitted: 'This verse isn’t in the %{translation}.',
-  testaments: {old: 'Old Testament', new: 'New Testament'},
+  testaments: {all: 'All', old: 'Old Testament', new: 'New Testament'},
   colours: {yellow: 'Yellow', green: 'Green', blue: 'Blue', pink: 'Pink'},
   kinds: {
     highlight: {
@@ -101,7 +100,7 @@ export const reader = {
     title: 'Search',
     label: 'Search the %{translation}',
     testament: 'Testament',
-    wholeBible: 'All',
+    missingPassage: '%{reference} isn’t in this translation.',
     introTitle: 'Find a verse',
     introMessage:
       'Type a reference, a few words, or an exact phrase in quotation marks.',

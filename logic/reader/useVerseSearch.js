@@ -1,0 +1,40 @@
+import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
+import {formatReference, parseReference} from '@threefold/rules/references.js';
+import {searchQuerySchema} from '@threefold/rules/scripture/schemas.js';
+import {createSearchQuery} from '../../data/reader/scriptureQueries.js';
+import {useAccount} from '../app/session.js';
+import {useDebouncedValue} from '../app/useDebouncedValue.js';
+
+const TYPING_DELAY_MS = 200;
+
+/** `reference` is set if `text` names a passage; a canonical one also offline. */
+export function useVerseSearch({translation, text, testament}) {
+  const account = useAccount();
+  const searchedText = useDebouncedValue(text.trim(), TYPING_DELAY_MS);
+  const {success: isValid, error} = searchQuerySchema.safeParse({
+    q: searchedText,
+  });
+  const query = useInfiniteQuery({
+    ...createSearchQuery(account, {translation, text: searchedText, testament}),
+    enabled: isValid,
+    placeholderData: keepPreviousData,
+  });
+  const pages = query.data?.pages ?? [];
+  const typedPassage = parseReference(searchedText);
+
+  return {
+    query,
+    searchedText,
+    isActive: isValid,
+    validationMessage: searchedText === '' ? null : error?.issues[0].message,
+    verses: pages.flatMap((page) => page.items),
+    total: pages[0]?.total ?? 0,
+    reference:
+      pages[0]?.reference ?? (typedPassage && formatReference(typedPassage)),
+    loadNextPage() {
+      if (query.hasNextPage && !query.isFetching) {
+        query.fetchNextPage();
+      }
+    },
+  };
+}

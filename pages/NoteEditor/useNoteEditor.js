@@ -1,0 +1,60 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {noteTextSchema} from '@threefold/rules/annotations/schemas.js';
+import {useState} from 'react';
+import {getErrorMessage} from '../../logic/app/errorMessages.js';
+import {
+  useAnnotation,
+  useAnnotationActions,
+} from '../../logic/reader/useAnnotations.js';
+import {useNoteDraft} from '../../logic/reader/useNoteDrafts.js';
+
+export function useNoteEditor(location) {
+  const navigation = useNavigation();
+  const note = useAnnotation('note', location);
+  const {saveAnnotation, deleteAnnotationWithUndo} = useAnnotationActions();
+  const {draft, isLoaded, setDraft, clearDraft} = useNoteDraft(location);
+  const [errorMessage, setErrorMessage] = useState(null);
+  const savedText = note?.text ?? '';
+  const text = draft ?? savedText;
+
+  // The draft is cleared only after `storeChange` has put the change on disk.
+  const completion = useMutation({
+    async mutationFn(storeChange) {
+      await storeChange();
+      await clearDraft();
+    },
+    onError: (error) => setErrorMessage(getErrorMessage(error)),
+  });
+  const finishEditing = (storeChange) =>
+    completion.mutate(storeChange, {onSuccess: () => navigation.goBack()});
+
+  return {
+    text,
+    errorMessage,
+    isLoaded,
+    isSaving: completion.isPending || completion.isSuccess,
+    hasNote: note !== null,
+    hasDraft: draft !== null,
+    changeText(nextText) {
+      setErrorMessage(null);
+      return nextText === savedText ? clearDraft() : setDraft(nextText);
+    },
+    saveNote() {
+      const {error} = noteTextSchema.safeParse(text);
+      if (error) {
+        setErrorMessage(error.issues[0].message);
+      } else if (draft === null) {
+        // Saving unchanged text could overwrite another phone's unseen edit.
+        navigation.goBack();
+      } else {
+        finishEditing(() => saveAnnotation({kind: 'note', ...location, text}));
+      }
+    },
+    deleteNote: () => finishEditing(() => deleteAnnotationWithUndo(note)),
+    async discardDraft() {
+      await clearDraft();
+      navigation.goBack();
+    },
+  };
+}

@@ -1,0 +1,99 @@
+import {useNavigation} from '@react-navigation/native';
+import {formatReference} from '@threefold/rules/references.js';
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
+import {IconButton} from '../../components/buttons/IconButton.js';
+import {Touchable} from '../../components/buttons/Touchable.js';
+import {Icon} from '../../components/graphics/Icon.js';
+import {AppText} from '../../components/text/AppText.js';
+import {useServices} from '../../logic/app/dataLayerContext.js';
+import {getText} from '../../logic/localization/index.js';
+
+const TITLE_TEXT_PROPS = {
+  variant: 'title',
+  isHeading: false,
+  maxFontSizeMultiplier: 1.4,
+};
+
+/** A long book name is shortened, so that the chapter number always shows. */
+export function ChapterTitle({book, chapter, onOpenSheet, testID}) {
+  return (
+    <Touchable
+      aria-label={getText('reader.choosePassage', {
+        reference: formatReference({book, chapter}),
+      })}
+      onPress={() => onOpenSheet('picker')}
+      style={styles.title}
+      testID={`${testID}.title`}>
+      <AppText {...TITLE_TEXT_PROPS} numberOfLines={1} style={styles.book}>
+        {book}
+      </AppText>
+      <AppText {...TITLE_TEXT_PROPS}> {chapter}</AppText>
+      <Icon name="arrow-drop-down" />
+    </Touchable>
+  );
+}
+
+export const ReaderActions = memo(function ReaderActions({
+  isVisit,
+  onOpenSheet,
+  testID,
+}) {
+  const navigation = useNavigation();
+
+  return (
+    <>
+      {!isVisit && (
+        <IconButton
+          icon="search"
+          label={getText('reader.search.title')}
+          onPress={() => navigation.navigate('Search')}
+          testID="reader.search"
+        />
+      )}
+      <IconButton
+        icon="text-fields"
+        label={getText('common.readingSettings.title')}
+        onPress={() => onOpenSheet('settings')}
+        testID={`${testID}.settings`}
+      />
+      {!isVisit && (
+        <IconButton
+          icon="bookmarks"
+          label={getText('reader.notes.title')}
+          onPress={() => navigation.navigate('Notes')}
+          testID="reader.notes"
+        />
+      )}
+    </>
+  );
+});
+
+/** Ends a visit by making `location` the reading position. */
+export function ContinueHereButton({location}) {
+  const navigation = useNavigation();
+  const {createId} = useServices();
+
+  function openReader() {
+    const params = {location, requestId: createId()};
+    navigation.navigate(
+      'Tabs',
+      {screen: 'ReadTab', params: {screen: 'Reader', params, pop: true}},
+      {pop: true},
+    );
+  }
+
+  return (
+    <IconButton
+      icon="menu-book"
+      label={getText('reader.passage.continueHere')}
+      onPress={openReader}
+      testID="passage.continueHere"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {alignItems: 'center', flexDirection: 'row'},
+  book: {flexShrink: 1},
+});

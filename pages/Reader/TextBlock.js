@@ -1,0 +1,88 @@
+import {memo, useContext} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {ReadingText} from '../../components/text/ReadingText.js';
+import {SPACING} from '../../styles/metrics.js';
+import {AccessibleVerse} from './AccessibleVerse.js';
+import {BlockHeading} from './BlockHeading.js';
+import {ChapterContext} from './chapterContext.js';
+import {VerseNumber} from './VerseNumber.js';
+import {VerseSegment} from './VerseSegment.js';
+
+const INDENT_WIDTH = 18;
+const DIGIT_WIDTH_EM = 0.42;
+
+/** A paragraph, a line of poetry or a single verse, under its headings. */
+export const TextBlock = memo(function TextBlock({
+  block,
+  index,
+  selectedVerse,
+  spokenVerse,
+}) {
+  const {fontSize, isVersePerBlock, lastVerseNumber, onMeasure} =
+    useContext(ChapterContext);
+  const {style, indent, headings, segments} = block;
+  // In poetry, numbers hang in a gutter so that the lines align.
+  const hasGutter = style === 'line';
+  const gutterWidth = hasGutter
+    ? String(lastVerseNumber).length * DIGIT_WIDTH_EM * fontSize + SPACING.xs
+    : 0;
+  const isNumberInGutter = (segment) =>
+    hasGutter &&
+    segment === segments[0] &&
+    segment.isVerseStart &&
+    segment.label === String(segment.verseNumber);
+
+  const renderSegment = (segment) => (
+    <VerseSegment
+      key={segment.verseNumber}
+      segment={segment}
+      hasNumber={segment.isVerseStart && !isNumberInGutter(segment)}
+      isSelected={segment.verseNumber === selectedVerse}
+      isSpoken={segment.verseNumber === spokenVerse}
+    />
+  );
+  const text = (
+    <ReadingText>
+      {segments.flatMap((segment, segmentIndex) => [
+        segmentIndex > 0 && ' ',
+        renderSegment(segment),
+      ])}
+    </ReadingText>
+  );
+
+  return (
+    <View
+      style={block.isStanzaStart || index === 0 ? styles.stanza : styles[style]}
+      onLayout={({nativeEvent}) =>
+        onMeasure(index, {height: nativeEvent.layout.height})
+      }>
+      {headings.map((heading) => (
+        <BlockHeading key={heading.text} heading={heading} />
+      ))}
+      <View
+        style={{paddingLeft: gutterWidth + indent * INDENT_WIDTH}}
+        onLayout={({nativeEvent}) =>
+          onMeasure(index, {textHeight: nativeEvent.layout.height})
+        }>
+        {isNumberInGutter(segments[0]) && (
+          <ReadingText style={styles.gutterNumber}>
+            <VerseNumber label={segments[0].label} />
+          </ReadingText>
+        )}
+        {isVersePerBlock ? (
+          <AccessibleVerse segment={segments[0]}>{text}</AccessibleVerse>
+        ) : (
+          text
+        )}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  paragraph: {paddingTop: SPACING.md},
+  verse: {paddingTop: SPACING.sm},
+  line: {paddingTop: 3},
+  stanza: {paddingTop: SPACING.lg},
+  gutterNumber: {left: 0, position: 'absolute'},
+});

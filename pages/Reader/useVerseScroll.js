@@ -1,0 +1,133 @@
+import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
+import {
+  findVerseAtOffset,
+  listVerseBounds,
+} from '../../logic/reader/verseGeometry.js';
+
+const SCROLL_EVENT_INTERVAL_MS = 100;
+const OFFSET_TOLERANCE = 2;
+
+/**
+ * Opens a ScrollView of `blocks` at `initialVerse`, reports the top verse as it
+ * scrolls, and keeps `focusedVerse` clear of the bottom `coveredHeight` points.
+ */
+export function useVerseScroll({
+  blocks,
+  lineHeight,
+  initialVerse,
+  focusedVerse,
+  coveredHeight,
+  onTopVerseChange,
+}) {
+  const scrollViewRef = useRef(null);
+  const measurementsRef = useRef([]);
+  const viewportRef = useRef({offset: 0, height: 0});
+  const initialOffsetRef = useRef(0);
+  const topVerseRef = useRef(initialVerse);
+  const startsAtTop = blocks[0].segments[0].verseNumber === initialVerse;
+  const [isPositioned, setIsPositioned] = useState(startsAtTop);
+
+  const listBounds = () =>
+    listVerseBounds(blocks, measurementsRef.current, lineHeight);
+  const findBounds = (verseNumber) =>
+    listBounds().find((bounds) => bounds.verseNumber === verseNumber);
+  // A verse's line is an estimate, so one more line stays visible above it.
+  const getScrollOffset = ({top}) => Math.max(0, top - lineHeight);
+
+  const recordMeasurement = useCallback((index, measurement) => {
+    measurementsRef.current[index] = {
+      ...measurementsRef.current[index],
+      ...measurement,
+    };
+  }, []);
+
+  /** Returns false while the blocks above `initialVerse` are unmeasured. */
+  const scrollToInitialVerse = useEffectEvent(() => {
+    const bounds = findBounds(initialVerse);
+    if (!bounds) {
+      return false;
+    }
+    initialOffsetRef.current = getScrollOffset(bounds);
+    scrollViewRef.current.scrollTo({
+      y: initialOffsetRef.current,
+      animated: false,
+    });
+    return true;
+  });
+
+  useEffect(() => {
+    if (isPositioned) {
+      return undefined;
+    }
+    let frameId = requestAnimationFrame(function attemptScroll() {
+      if (scrollToInitialVerse()) {
+        setIsPositioned(true);
+      } else {
+        frameId = requestAnimationFrame(attemptScroll);
+      }
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, [isPositioned]);
+
+  const revealVerse = useEffectEvent((verseNumber) => {
+    const bounds = findBounds(verseNumber);
+    const {offset, height} = viewportRef.current;
+    const visibleHeight = height - coveredHeight - lineHeight;
+    if (
+      bounds &&
+      (bounds.top < offset || bounds.bottom > offset + visibleHeight)
+    ) {
+      const centeredOffset = (bounds.top + bounds.bottom - visibleHeight) / 2;
+      const y = Math.max(0, Math.min(getScrollOffset(bounds), centeredOffset));
+      scrollViewRef.current.scrollTo({y, animated: true});
+    }
+  });
+
+  useEffect(() => {
+    if (focusedVerse !== null) {
+      revealVerse(focusedVerse);
+    }
+  }, [focusedVerse]);
+
+  function findTopVerse({contentOffset, contentSize, layoutMeasurement}) {
+    // A chapter's last verses cannot scroll to the top, yet remain the position.
+    const maxOffset = contentSize.height - layoutMeasurement.height;
+    const initialOffset = Math.min(initialOffsetRef.current, maxOffset);
+    const bounds = listBounds();
+    if (
+      bounds.length === 0 ||
+      Math.abs(contentOffset.y - initialOffset) <= OFFSET_TOLERANCE
+    ) {
+      return initialVerse;
+    }
+    return findVerseAtOffset(
+      bounds,
+      contentOffset.y + lineHeight + OFFSET_TOLERANCE,
+    );
+  }
+
+  function handleScroll({nativeEvent}) {
+    viewportRef.current.offset = nativeEvent.contentOffset.y;
+    const topVerse = findTopVerse(nativeEvent);
+    if (topVerse !== topVerseRef.current) {
+      topVerseRef.current = topVerse;
+      onTopVerseChange(topVerse);
+    }
+  }
+
+  return {
+    isPositioned,
+    recordMeasurement,
+    scrollViewProps: {
+      ref: scrollViewRef,
+      scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
+      onScroll: handleScroll,
+      // Throttling can drop the last scroll event.
+      onScrollEndDrag: handleScroll,
+      onMomentumScrollEnd: handleScroll,
+      onLayout({nativeEvent}) {
+        viewportRef.current.height = nativeEvent.layout.height;
+      },
+    },
+  };
+}
