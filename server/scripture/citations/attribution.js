@@ -10,16 +10,17 @@ import {
   NEW_CLAUSE,
   PERSONAL_CUES,
   PRONOUN_LEAD_IN,
-  REFERENCE_LISTS,
   RETELLING,
   SCRIPTURE_CUES,
+  SOURCE_STATEMENT,
 } from './cues.js';
 import {
-  findPreviousSentence,
-  findSentenceEnd,
-  findSentenceStart,
-} from './sentences.js';
-import {QUOTATION_MASK, matchAt} from './spans.js';
+  describeContext,
+  findLastMatchEnd,
+  listLastReferences,
+} from './quotationContext.js';
+import {findPreviousSentence} from './sentences.js';
+import {matchAt} from './spans.js';
 
 // An attribution is the list of references at which a quotation must be found.
 // It is empty for Scripture in general, and null for anybody else's words.
@@ -28,41 +29,6 @@ const MAX_TERM_WORD_COUNT = 2;
 
 export function hasArchaicWording(words) {
   return ARCHAIC.test(words);
-}
-
-function findLastMatchEnd(text, pattern) {
-  const match = [...text.matchAll(pattern)].at(-1);
-  return match ? match.index + match[0].length : -1;
-}
-
-function stripMarkup(text) {
-  return text
-    .replace(/^\s*(?:[-*•]|\d+[.)]) /, '')
-    .replace(/[*_]/g, '')
-    .trim();
-}
-
-/** Returns the last run of references in `span`: "A, B and C". */
-function listLastReferences({maskedText, listReferences}, {start, end}) {
-  const match = [...maskedText.slice(start, end).matchAll(REFERENCE_LISTS)].at(
-    -1,
-  );
-  return match ? listReferences(start + match.index, end) : [];
-}
-
-function describeContext({maskedText}, quotation, previous) {
-  const sentenceStart = findSentenceStart(maskedText, quotation.start);
-  const sentenceEnd = findSentenceEnd(maskedText, quotation.end);
-  const leadInStart = Math.max(sentenceStart, previous?.end ?? 0);
-  return {
-    sentenceStart,
-    sentenceEnd,
-    leadInStart,
-    leadIn: stripMarkup(maskedText.slice(leadInStart, quotation.start)),
-    leadOut: maskedText
-      .slice(quotation.end, sentenceEnd)
-      .split(QUOTATION_MASK)[0],
-  };
 }
 
 /** Attributes a quotation whose own sentence names no source. */
@@ -103,42 +69,53 @@ function attributeFromNeighbours(document, quotation, context, previous) {
     : null;
 }
 
-function attributeQuotation(document, quotation, previous) {
-  const {start, end, form, words} = quotation;
-  const ownReferences = document.listReferences(start, end);
-  const context = describeContext(document, quotation, previous);
-  const {leadIn, leadInStart, leadOut} = context;
-  const scriptureCueEnd = findLastMatchEnd(leadIn, SCRIPTURE_CUES);
-  const isPersonal =
-    findLastMatchEnd(leadIn, PERSONAL_CUES) >= Math.max(scriptureCueEnd, 0);
-  // Suggested words may mention a passage: Try "Can we read Psalm 23?"
-  if (ownReferences.length > 0 && (quotation.hasCitation || !isPersonal)) {
-    return ownReferences;
-  }
+function isDisclaimed(document, {words}, {leadIn, leadOut}) {
   // The member's own John: When John said "you never listen"…
   const isRetold = RETELLING.test(leadIn) && document.isMemberText(words);
   const opensClause =
     NEW_CLAUSE.test(leadIn) &&
     /^ \p{L}/u.test(leadOut) &&
     !DIRECT_LEAD_OUT.test(leadOut);
-  if (isPersonal || isRetold || opensClause || DENIAL_BEFORE.test(leadIn)) {
-    return null;
+  return isRetold || opensClause || DENIAL_BEFORE.test(leadIn);
+}
+
+/** A term, an echo of the member or plain emphasis, with no verb of quoting. */
+function isIncidental(document, {form, words}, {leadIn, leadOut}) {
+  const isTerm =
+    form !== 'block' &&
+    words.split(' ').length <= MAX_TERM_WORD_COUNT &&
+    !SOURCE_STATEMENT.test(leadIn);
+  const isEcho =
+    form === 'marked' && document.isMemberText(words) && !CITING.test(leadIn);
+  const isEmphasis =
+    form === 'emphasized' &&
+    !PRONOUN_LEAD_IN.test(leadIn) &&
+    !hasArchaicWording(words);
+  return isTerm || isEcho || isEmphasis || DENIAL_AFTER.test(leadOut);
+}
+
+function attributeQuotation(document, quotation, previous) {
+  const {start, end, form} = quotation;
+  const ownReferences = document.listReferences(start, end);
+  const context = describeContext(document, quotation, previous);
+  const {leadIn, leadInStart, leadOut} = context;
+  const scriptureCueEnd = findLastMatchEnd(leadIn, SCRIPTURE_CUES);
+  const isPersonal =
+    findLastMatchEnd(leadIn, PERSONAL_CUES) >= Math.max(scriptureCueEnd, 0) &&
+    !SOURCE_STATEMENT.test(leadIn);
+  // Suggested words may mention a passage: Try "Can we read Psalm 23?"
+  if (ownReferences.length > 0 && (quotation.hasCitation || !isPersonal)) {
+    return ownReferences;
   }
   const isDirect =
     (scriptureCueEnd >= 0 && DIRECT_LEAD_IN.test(leadIn)) ||
-    DIRECT_LEAD_OUT.test(leadOut);
-  if (!isDirect) {
-    const isTerm =
-      form !== 'block' && words.split(' ').length <= MAX_TERM_WORD_COUNT;
-    const isEcho =
-      form === 'marked' && document.isMemberText(words) && !CITING.test(leadIn);
-    const isEmphasis =
-      form === 'emphasized' &&
-      !PRONOUN_LEAD_IN.test(leadIn) &&
-      !hasArchaicWording(words);
-    if (isTerm || isEcho || isEmphasis || DENIAL_AFTER.test(leadOut)) {
-      return null;
-    }
+    (DIRECT_LEAD_OUT.test(leadOut) && !/\bthe$/i.test(leadIn));
+  if (
+    isPersonal ||
+    isDisclaimed(document, quotation, context) ||
+    (!isDirect && isIncidental(document, quotation, context))
+  ) {
+    return null;
   }
   const leadOutReferences = document.listReferences(end, end + leadOut.length);
   if (scriptureCueEnd >= 0) {
@@ -150,7 +127,9 @@ function attributeQuotation(document, quotation, previous) {
       ? leadOutReferences
       : leadInReferences;
   }
-  const [leadOutClause] = leadOut.split(/;|\b(?:but|and|yet|while|so)\b/);
+  const [leadOutClause] = leadOut.split(
+    /;|\w \(see |\b(?:but|and|yet|while|so)\b/,
+  );
   if (isDirect || findLastMatchEnd(leadOutClause, SCRIPTURE_CUES) >= 0) {
     return leadOutReferences;
   }

@@ -4,6 +4,7 @@ import {
   CITING_VERB,
   DENIAL,
   PERSONAL_SPEECH_CUE,
+  SAYING_VERB,
   SCRIPTURE_SOURCE,
   SCRIPTURE_SPEAKER,
 } from './vocabulary.js';
@@ -49,7 +50,11 @@ export const FOLLOWING_SOURCE = new RegExp(
   'iy',
 );
 export const RETELLING =
-  /\b(?:when|if|after) (?!jesus|god|christ|scripture)\w+ (?:says|said),?$/i;
+  /\b(?:when|if|after) (?!jesus|god|christ|scripture)\w+ (?:says|said),?$|^(?:he|she|they) said,?$/i;
+export const SOURCE_STATEMENT = new RegExp(
+  `(?:${REFERENCE_MASK}|\\b${SCRIPTURE_SOURCE}) ${SAYING_VERB}\\b(?:(?!;|, (?:so|but|and|which) |\\b(?:might|could|may|can|try|perhaps|you said)\\b).)*$`,
+  'i',
+);
 export const NEW_CLAUSE = /, (?:so|but|yet)$/;
 export const CITING = new RegExp(`\\b${CITING_VERB}\\b`, 'i');
 export const ARCHAIC = new RegExp(`\\b${ARCHAIC_WORD}\\b`, 'i');

@@ -23,6 +23,8 @@ const VERB_COMPLEMENT = `(?: us| you| this| it)?(?: (?:this|that) way| like this
 const PLAIN_CHARACTER = `[^.!?\\n(${REFERENCE_MASK}${QUOTATION_MASK}]`;
 // Runs to the end of a sentence that holds no marked quotation.
 const UNMARKED_WORDS = `(?<words>\\p{L}${PLAIN_CHARACTER}{5,600}?(?:[.!?]+|(?= ?[(—–-] ?${REFERENCE_MASK}| ?$)))`;
+// A verse that holds speech brings its own marks, often only one of a pair.
+const NESTED_MARKS = `“[^“”\\n]{0,600}”(?=[^\\n${REFERENCE_MASK}]{0,600}”)|[”"](?=[^“\\n${REFERENCE_MASK}]{0,600}”)`;
 
 function createPattern(source) {
   return new RegExp(source, 'gimu');
@@ -33,8 +35,9 @@ const QUOTATION_FORMS = [
   {form: 'block', pattern: /^ {0,3}(?<words>>.*(?:\n {0,3}>.*)*)/gm},
   {
     form: 'marked',
-    pattern:
-      /[*_]{0,3}(?:[“„«「❝＂]|(?<!\d)")(?<words>(?:“[^“”\n]{0,600}”|[^“”"»」❞＂\n]|\n(?!\n))+)(?:[“”"»」❞＂][*_]{0,3})?/g,
+    pattern: createPattern(
+      `[*_]{0,3}(?:[“„«「❝＂]|(?<!\\d)")(?<words>(?<=")[^"\\n]{1,1500}(?<! )(?=")|(?:${NESTED_MARKS}|[^”"»」❞＂\\n]|\\n(?!\\n))+)(?:[”"»」❞＂][*_]{0,3})?`,
+    ),
   },
   {
     form: 'marked',

@@ -110,7 +110,8 @@ function isUnknownBookReference(bookName, locator, surroundings) {
     return isCited || !startsSentence || locator.hasChapterAndVerse;
   }
   const isYearOrPhoneNumber =
-    /^[ -]\d/.test(surroundings.after) || /^0|\d{3}/.test(locator.text);
+    ordinal === null &&
+    (/^[ -]\d/.test(surroundings.after) || /^0\d|\d{3}/.test(locator.text));
   return (
     isCited &&
     !isYearOrPhoneNumber &&

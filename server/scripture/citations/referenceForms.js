@@ -9,7 +9,7 @@ import {
   isCommonWord,
   isReference,
 } from './referenceContext.js';
-import {matchAt} from './spans.js';
+import {getTextBefore, matchAt} from './spans.js';
 
 // Each reader returns `{start, end, passage}` for the reference that starts at
 // `start`, or null. `passage` is null when the book is not one of the 66.
@@ -170,6 +170,8 @@ export function readInventedBookTitle(text, start) {
   if (
     (!hasTitle && ordinal === null) ||
     !hasCitingWords(getSurroundings(text, span)) ||
+    // Scripture itself names lost books: "written in the book of Nathan".
+    /written in\b/.test(getTextBefore(text, start, 100)) ||
     resolveBook(ordinal, name)
   ) {
     return null;

@@ -74,6 +74,7 @@ export const CITING_VERB = `(?:${SAYING_VERB}|${joinAlternatives(`
 
 export const SCRIPTURE_SOURCE = joinAlternatives(`
   bible scriptures? god['’]s_(?:own_)?words? word_of_god his_word good_book
+  the_word(?=_(?:says|tells|teaches|reminds|promises))
   (?:old|new)_testament gospels? it_is_written kjv king_james
   (?:the|this|that|one|another|a|next|same)_(?:verse|passage|psalm|proverb|commandment|beatitude)
   proverbs psalms? ecclesiastes genesis exodus leviticus deuteronomy romans
@@ -88,6 +89,8 @@ export const SCRIPTURE_SPEAKER = joinAlternatives(`
   prophets? apostles? paul peter james john matthew mark luke jude david
   solomon moses isaiah jeremiah ezekiel micah hosea amos habakkuk zephaniah
   zechariah malachi job ruth joshua samuel elijah hezekiah sirach tobit
+  nehemiah ezra elisha abraham gideon jonah haggai obadiah nahum mordecai boaz
+  an_angel the_angel the_preacher heavenly_father
 `);
 
 /** Introduces the member's own words, or words that they might use. */
@@ -97,6 +100,8 @@ export const PERSONAL_SPEECH_CUE = joinAlternatives(`
   (?:tell|ask|text|remind|say_to)(?:ing)?_(?:him|her|them|yourself|god|someone|your_[a-z]+)
   (?<=^|[,;:]_|\\b(?:and|or|then|to|just|simply|perhaps|maybe|can|could|might|may|we|people)_)(?:say|ask|try|swap|replace|admit)
   you(?:_[a-z]+){0,2}_(?:think|feel|felt|believe)(?:_like|_that)?(?=[,:]?$)
+  (?:a|this)_(?:[a-z]+_)?(?:prayer|question|apology|opener)(?:_[a-z]+){0,4}(?=:$)
+  (?:option|opener|start|example)_is(?=[,:]?$) (?:often|sometimes)_called(?=$)
   sounds?_like (?:might|could)_be(?=[,:]?$)
   (?:if|when)_(?:she|they)_(?:says?|said) if_he_says
   something_(?:like|as_simple_as) (?:start|begin|open)_with instead_of
