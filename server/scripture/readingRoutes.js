@@ -1,4 +1,5 @@
 import {findBook} from '@threefold/rules/books.js';
+import {chapterSchema} from '@threefold/rules/scripture/chapterSchema.js';
 import {z} from 'zod';
 
 import {createNotFoundError} from '../http/errors.js';
@@ -8,11 +9,7 @@ import {
   requireTranslation,
   translationParametersSchema,
 } from './requireTranslation.js';
-import {
-  bookSchema,
-  chapterSchema,
-  translationListSchema,
-} from './responseSchemas.js';
+import {bookSchema, translationListSchema} from './responseSchemas.js';
 
 const bookParametersSchema = translationParametersSchema.extend({
   book: z.string(),
