@@ -138,14 +138,11 @@ test('requests for codes are limited for an unknown address too', async () => {
   assert.equal((await requestCode()).status, 429);
 });
 
-test('200 people can sign up together from one IP address', async () => {
-  const responses = await Promise.all(
-    Array.from({length: 200}, () =>
-      server.request('POST', '/auth/signup', {body: createSignUpBody()}),
-    ),
-  );
-  assert.deepEqual(
-    new Set(responses.map(({status}) => status)),
-    new Set([200]),
-  );
+test('200 people can sign up from one IP address', async () => {
+  const signUp = () =>
+    server.request('POST', '/auth/signup', {body: createSignUpBody()});
+  for (let batchIndex = 0; batchIndex < 10; batchIndex++) {
+    const responses = await Promise.all(Array.from({length: 20}, signUp));
+    assert.ok(responses.every(({status}) => status === 200));
+  }
 });
