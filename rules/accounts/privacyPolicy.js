@@ -22,14 +22,14 @@ export const PRIVACY_SECTIONS = [
     title: 'The companion uses an outside AI',
     paragraphs: [
       'Only after you agree, your messages in a conversation, with the lesson or passage that it is about, are sent to a third-party AI provider. It writes the reply and checks for signs of a crisis. We do not send your name or e-mail address with them.',
-      'You can withdraw your agreement in Settings at any time.',
+      'You can withdraw your agreement in Settings at any time. If you report a reply, our editors see that reply, without your name or your messages.',
     ],
   },
   {
     key: 'circle',
     title: 'What your Circle sees',
     paragraphs: [
-      'A contact sees your display name, and your phone number only if you share it with them. There is no directory of members.',
+      'Your contacts, and anyone you send a request to, see your display name. A contact sees your phone number only if you share it with them. There is no directory of members.',
       'When crisis help opens, nobody is told. An alert is sent only if you choose to send one, and it holds none of your words.',
     ],
   },

@@ -9,7 +9,7 @@ export const accounts = {
     newPassword: 'New password',
     newPasswordHint: 'At least %{length} characters.',
     displayName: 'Display name',
-    displayNameHint: 'Only the people in your Circle see this.',
+    displayNameHint: 'Seen only by your Circle and people you invite.',
     username: 'Username',
     usernameHint:
       '3 to 20 letters, digits or underscores. People you trust use it to add you. It can’t be changed.',
