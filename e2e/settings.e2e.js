@@ -22,7 +22,7 @@ test('the chosen translation is saved to the account', async ({
 }) => {
   await page.getByTestId('settings.translation').click();
 
-  await page.getByText('World English Bible').click();
+  await page.getByTestId('translationSheet.WEB').click();
 
   await expect(page.getByTestId('settings.translation')).toContainText('WEB');
   await expect
@@ -82,6 +82,23 @@ test('signing out ends the session on the server', async ({
   await expect
     .poll(async () => (await member.get('/me/sessions')).body.items)
     .toHaveLength(1);
+});
+
+test('signing out with unsynced work warns first, and works offline', async ({
+  phone: {page, setOffline},
+}) => {
+  await page.getByTestId('settings.translation').click();
+  await page.getByTestId('translationSheet.WEB').waitFor();
+  await setOffline(true);
+  await page.getByTestId('translationSheet.WEB').click();
+
+  await page.getByTestId('settings.signOut').click();
+
+  await expect(page.getByTestId('signOutPopup')).toContainText(
+    '1 change hasn’t reached your account',
+  );
+  await page.getByTestId('signOutPopup.confirm').click();
+  await expect(page.getByTestId('welcome')).toBeVisible();
 });
 
 test('a wrong password neither deletes the account nor signs out', async ({

@@ -4,10 +4,10 @@ import {ListGroup} from '../../components/layout/ListGroup.js';
 import {ListRow} from '../../components/layout/ListRow.js';
 import {Section} from '../../components/layout/Section.js';
 import {ReadingSettingsSheet} from '../../components/popups/ReadingSettingsSheet.js';
+import {TranslationSheet} from '../../components/reader/TranslationSheet.js';
 import {usePreferences} from '../../logic/app/preferences.js';
-import {useUser} from '../../logic/app/session.js';
 import {getText} from '../../logic/localization/index.js';
-import {TranslationSheet} from './TranslationSheet.js';
+import {useCurrentTranslation} from '../../logic/reader/useCurrentTranslation.js';
 
 function describeAppearance({fontFamily, fontSize, theme}) {
   return [
@@ -19,7 +19,7 @@ function describeAppearance({fontFamily, fontSize, theme}) {
 
 export function ReadingSection() {
   const navigation = useNavigation();
-  const {translation} = useUser();
+  const {translationId} = useCurrentTranslation();
   const {preferences} = usePreferences();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
@@ -30,7 +30,7 @@ export function ReadingSection() {
         <ListRow
           icon="menu-book"
           title={getText('accounts.settings.translation')}
-          subtitle={translation}
+          subtitle={translationId}
           onPress={() => setOpenSheet('translation')}
           testID="settings.translation"
         />
