@@ -9,6 +9,8 @@ import {ListGroup} from '../../components/layout/ListGroup.js';
 import {ListRow} from '../../components/layout/ListRow.js';
 import {Page} from '../../components/layout/Page.js';
 import {Section} from '../../components/layout/Section.js';
+import {LessonPickerSheet} from '../../components/learn/LessonPickerSheet.js';
+import {PassagePickerSheet} from '../../components/reader/PassagePickerSheet.js';
 import {TOPIC_ICONS} from '../../logic/companion/topicIcons.js';
 import {getText} from '../../logic/localization/index.js';
 import {useNewConversation} from './useNewConversation.js';
@@ -81,6 +83,18 @@ export function NewConversation() {
           testID="newConversation.dimension"
         />
       </Section>
+      {page.pickerType === 'lesson' && (
+        <LessonPickerSheet
+          onSelect={page.selectLesson}
+          onClose={page.closePicker}
+        />
+      )}
+      {page.pickerType === 'passage' && (
+        <PassagePickerSheet
+          onSelect={page.selectPassage}
+          onClose={page.closePicker}
+        />
+      )}
     </Page>
   );
 }

@@ -54,12 +54,16 @@ export async function finishTurn(
   turn,
   {outcome, conversationChanges},
 ) {
-  // The conversation goes first, so a stored crisis reply always has its flag.
+  // One statement, so a stored crisis reply always has its conversation's flag.
+  const conversationUpdate = db.$with('conversation_update').as(
+    db
+      .update(conversations)
+      .set({...conversationChanges, updatedAt: new Date(clock.now())})
+      .where(eq(conversations.id, turn.conversationId))
+      .returning({id: conversations.id}),
+  );
   await db
-    .update(conversations)
-    .set({...conversationChanges, updatedAt: new Date(clock.now())})
-    .where(eq(conversations.id, turn.conversationId));
-  await db
+    .with(conversationUpdate)
     .update(turns)
     .set({...outcome, lockedUntil: null})
     .where(matchTurn(turn));

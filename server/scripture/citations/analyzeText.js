@@ -7,15 +7,12 @@ import {splitComparableWords} from './wordMatching.js';
 const OPENING_WORD_COUNT = 4;
 
 /** "John 3:16: words" quotes the verse, unless the words read as a summary. */
-function isSummary({form, words, attribution}, lookup) {
+async function isSummary({form, words}, passages, lookup) {
   if (form !== 'labelled' || hasArchaicWording(words)) {
     return false;
   }
   const opening = words.split(' ').slice(0, OPENING_WORD_COUNT).join(' ');
-  return !lookup.isQuotedFrom(
-    attribution.map(({passage}) => passage),
-    opening,
-  );
+  return !(await lookup.isQuotedFrom(passages, opening));
 }
 
 async function getQuotationStatus(quotation, lookup) {
@@ -23,21 +20,18 @@ async function getQuotationStatus(quotation, lookup) {
   if (attribution === null) {
     return 'not-scripture';
   }
-  if (attribution.length > 0 && attribution.every(({exists}) => !exists)) {
+  const passages = attribution
+    .filter(({exists}) => exists)
+    .map(({passage}) => passage);
+  if (attribution.length > 0 && passages.length === 0) {
     return 'unverified';
   }
-  const cited = attribution.filter(({exists}) => exists);
-  if (isSummary({...quotation, attribution: cited}, lookup)) {
+  if (await isSummary(quotation, passages, lookup)) {
     return 'not-scripture';
   }
-  const isFound =
-    cited.length > 0
-      ? lookup.isQuotedFrom(
-          cited.map(({passage}) => passage),
-          words,
-        )
-      : await lookup.isQuotedFromAnyChapter(words);
-  return isFound ? 'verified' : 'unverified';
+  return (await lookup.isQuotedFrom(passages, words))
+    ? 'verified'
+    : 'unverified';
 }
 
 /** Finds and checks every reference and quotation of `text`. */

@@ -5,6 +5,7 @@ const {unescapeAll} = new MarkdownIt().utils;
 // Control, format and private-use characters, except the joiner inside an emoji.
 const INVISIBLE_CHARACTERS =
   /(?![\n\t]|\u200d\p{Extended_Pictographic})[\p{Cc}\p{Cf}\p{Co}\p{Cs}]/gu;
+const PLAIN_CHARACTER = /[a-zA-Z\d .,]/;
 const IGNORED_CHARACTERS = /[*_`\p{M}]/gu;
 const LOOKALIKES = 'АВЕКМНОРСТХЅІЈаеорсухѕіјһΑΒΕΖΗΙΚΜΝΟΡΤΥΧοινα∶꞉ː։−';
 const LOOKALIKE_TARGETS = 'ABEKMHOPCTXSIJaeopcyxsijhABEZHIKMNOPTYXoiva::::-';
@@ -15,6 +16,9 @@ export function sanitizeText(text) {
 }
 
 function foldCharacter(character) {
+  if (PLAIN_CHARACTER.test(character)) {
+    return character;
+  }
   return (
     LOOKALIKE_TARGETS[LOOKALIKES.indexOf(character)] ??
     character

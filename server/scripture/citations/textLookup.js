@@ -1,4 +1,8 @@
-import {createPassage, formatReference} from '@threefold/rules/references.js';
+import {
+  containsVerse,
+  createPassage,
+  formatReference,
+} from '@threefold/rules/references.js';
 import {searchExactPhrase} from '../search/searchTranslation.js';
 import {
   containsFragments,
@@ -6,6 +10,8 @@ import {
   splitComparableWords,
 } from './wordMatching.js';
 
+// A wider citation goes through the search index.
+const MAX_SCANNED_CHAPTERS = 5;
 const MAX_CANDIDATE_VERSES = 40;
 const ANCHOR_WORD_COUNT = 5;
 
@@ -46,8 +52,7 @@ export function createTextLookup(translations) {
     return translations.some((translation) => translation.getPassage(passage));
   }
 
-  function isQuotedFrom(passages, quotedText) {
-    const fragments = splitFragments(quotedText);
+  function scanPassages(passages, fragments) {
     return translations.some((translation) =>
       containsFragments(
         passages.flatMap((passage) => getWords(translation, passage)),
@@ -56,8 +61,10 @@ export function createTextLookup(translations) {
     );
   }
 
-  async function isQuotedFromAnyChapter(quotedText) {
-    const fragments = splitFragments(quotedText);
+  async function searchPassages(passages, quotedText, fragments) {
+    const isCited = (verse) =>
+      passages.length === 0 ||
+      passages.some((passage) => containsVerse(passage, verse));
     for (const phrase of listAnchorPhrases(quotedText)) {
       for (const translation of translations) {
         const verses = await searchExactPhrase(
@@ -65,12 +72,14 @@ export function createTextLookup(translations) {
           phrase,
           MAX_CANDIDATE_VERSES,
         );
-        const isFound = verses.some(({book, chapter}) =>
-          containsFragments(
-            getWords(translation, createPassage({book, chapter})),
-            fragments,
-          ),
-        );
+        const isFound = verses
+          .filter(isCited)
+          .some(({book, chapter}) =>
+            containsFragments(
+              getWords(translation, createPassage({book, chapter})),
+              fragments,
+            ),
+          );
         if (isFound) {
           return true;
         }
@@ -79,5 +88,17 @@ export function createTextLookup(translations) {
     return false;
   }
 
-  return {hasPassage, isQuotedFrom, isQuotedFromAnyChapter};
+  /** Empty `passages` stands for the whole Bible. */
+  async function isQuotedFrom(passages, quotedText) {
+    const fragments = splitFragments(quotedText);
+    const chapterCount = passages.reduce(
+      (total, {chapter, endChapter}) => total + endChapter - chapter + 1,
+      0,
+    );
+    return chapterCount > 0 && chapterCount <= MAX_SCANNED_CHAPTERS
+      ? scanPassages(passages, fragments)
+      : searchPassages(passages, quotedText, fragments);
+  }
+
+  return {hasPassage, isQuotedFrom};
 }
