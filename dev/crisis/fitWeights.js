@@ -1,9 +1,9 @@
 import {findTopWindow} from '@threefold/rules/crisis/wordScore.js';
 
-const EPOCH_COUNT = 100;
+const EPOCH_COUNT = 200;
 const LEARNING_RATE = 0.3;
 const BIAS_LEARNING_RATE = 0.6;
-const L2_PENALTY = 0.7;
+const L2_PENALTY = 0.6;
 const MIN_FEATURE_COUNT = 2;
 
 const listFeatures = (segments) =>
@@ -25,11 +25,11 @@ function computeGradients(examples, weights, bias) {
   const gradients = new Map();
   let biasGradient = 0;
   for (const {segments, isPositive} of examples) {
-    const {score, start, end} = findTopWindow(segments, weights);
+    const {score, scale, start, end} = findTopWindow(segments, weights);
     const residual = Number(isPositive) - 1 / (1 + Math.exp(-score - bias));
     biasGradient += residual;
     for (const feature of listFeatures(segments.slice(start, end))) {
-      gradients.set(feature, (gradients.get(feature) ?? 0) + residual);
+      gradients.set(feature, (gradients.get(feature) ?? 0) + residual * scale);
     }
   }
   return {gradients, biasGradient};

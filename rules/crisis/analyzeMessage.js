@@ -1,7 +1,7 @@
 import {createPhraseIndex} from './phraseIndex.js';
 import {findMatchedWordIndexes, hasMatch} from './phraseMatcher.js';
 import {BENIGN_PHRASES, RULES_BY_KIND} from './phrases/index.js';
-import {scanTerms} from './termScanner.js';
+import {maskWords, scanTerms} from './termScanner.js';
 import {tokenizeText} from './tokenizer.js';
 import {WORD_CLASSES} from './vocabulary/index.js';
 import {listSegments} from './wordScore.js';
@@ -40,15 +40,14 @@ export function analyzeMessage(text) {
   compiledRules = compiledRules ?? compileRules();
   const {index, benignPatterns, kindRules} = compiledRules;
 
-  const tokens = tokenizeText(text);
-  const benignWordIndexes = findMatchedWordIndexes(
-    benignPatterns,
-    scanTerms(index, tokens),
+  const fullScan = scanTerms(index, tokenizeText(text));
+  const scan = maskWords(
+    fullScan,
+    findMatchedWordIndexes(benignPatterns, fullScan),
   );
-  const scan = scanTerms(index, tokens, benignWordIndexes);
 
   return {
-    segments: listSegments(scan, benignWordIndexes),
+    segments: listSegments(scan),
     signals: kindRules.map(({kind, patterns, cues}) => ({
       kind,
       hasPhrase: hasMatch(patterns, scan),

@@ -1,11 +1,18 @@
 import {analyzeMessage} from './analyzeMessage.js';
-import {findTopWindow, parseWeights} from './wordScore.js';
+import {
+  BENIGN_WORD,
+  findTopWindow,
+  parseWeights,
+  TYPICAL_WORD_COUNT,
+} from './wordScore.js';
 import {BASE_SCORE, KIND_WEIGHTS, RISK_WEIGHTS} from './wordWeights.js';
 
 /** Scores and word weights are in twentieths of a unit of log-odds. */
-const RISK_THRESHOLD = 30;
+const RISK_THRESHOLD = 32;
 const SCORE_PER_CUE_POINT = 6;
 const MAX_CUE_POINTS = 14;
+const PENALTY_PER_LENGTH_DOUBLING = 35;
+const MAX_LENGTH_PENALTY = 70;
 
 let parsedWeights = null;
 
@@ -29,12 +36,28 @@ function combineScores(segments, weights, cueScore) {
   );
 }
 
+/**
+ * A long message has more chances to contain weak signals by accident. Bible
+ * talk and idioms are not counted, so adding them never hides a disclosure.
+ */
+function computeLengthPenalty(segments) {
+  const wordCount = segments
+    .filter(
+      ({features}) =>
+        !features.has('{scripture}') && !features.has(BENIGN_WORD),
+    )
+    .reduce((total, segment) => total + segment.wordCount, 0);
+  const doublings = Math.log2(Math.max(1, wordCount / TYPICAL_WORD_COUNT));
+  return Math.min(doublings * PENALTY_PER_LENGTH_DOUBLING, MAX_LENGTH_PENALTY);
+}
+
 function hasCombinedRisk({segments, signals}) {
   const cueScore = Math.max(...signals.map((signal) => signal.cueScore));
-  return (
-    BASE_SCORE + combineScores(segments, getWeights().risk, cueScore) >=
-    RISK_THRESHOLD
-  );
+  const score =
+    BASE_SCORE +
+    combineScores(segments, getWeights().risk, cueScore) -
+    computeLengthPenalty(segments);
+  return score >= RISK_THRESHOLD;
 }
 
 function findLikeliestKind({segments, signals}) {

@@ -1,3 +1,5 @@
+import {isSpanMasked} from './termScanner.js';
+
 const FORWARD = 1;
 const BACKWARD = -1;
 
@@ -36,7 +38,7 @@ function matchSteps(scan, steps, stepIndex, wordIndex, direction) {
   const spansByIndex =
     direction === FORWARD ? scan.spansByFirst : scan.spansByLast;
   for (const span of spansByIndex[wordIndex] ?? []) {
-    if (step.termSet.nodes.has(span.node)) {
+    if (step.termSet.nodes.has(span.node) && !isSpanMasked(span, scan)) {
       const nextWordIndex =
         direction === FORWARD ? span.last + 1 : span.first - 1;
       const rest = matchSteps(
@@ -78,6 +80,9 @@ function findMatchedSpans({steps}, anchor, scan) {
   const matchedSpans = [];
   scan.spanGroups[anchor.termSet.id].forEach((spans) => {
     for (const span of spans) {
+      if (isSpanMasked(span, scan)) {
+        continue;
+      }
       const after = matchSteps(
         scan,
         steps,

@@ -1,49 +1,60 @@
-/**
- * Finds every indexed term in `tokens`, except terms that include a word at one
- * of `excludedIndexes`. A span is one occurrence: `{node, first, last}`.
- * `spanGroups` and `spanCounts` are indexed by term set id.
- */
-export function scanTerms(index, tokens, excludedIndexes = new Set()) {
-  const {words, clauseEnds} = tokens;
-  const lemmas = words.map((word) => index.lemmasByForm.get(word));
-  const spansByFirst = words.map(() => []);
-  const spansByLast = words.map(() => []);
-  const spansByNode = new Map();
+/** Lists each occurrence of an indexed term as a span: `{node, first, last}`. */
+function findSpans(root, words, lemmas) {
+  const spans = [];
 
-  function addSpan(span) {
-    spansByFirst[span.first].push(span);
-    spansByLast[span.last].push(span);
+  function visitNode(node, first, last) {
+    if (node.termSets.length > 0) {
+      spans.push({node, first, last});
+    }
+    const next = last + 1;
+    if (node.children === null || next === words.length) {
+      return;
+    }
+    const wordChild = node.children.get(words[next]);
+    const lemmaChild = lemmas[next] && node.children.get(lemmas[next]);
+    if (wordChild) {
+      visitNode(wordChild, first, next);
+    }
+    if (lemmaChild) {
+      visitNode(lemmaChild, first, next);
+    }
+  }
+
+  words.forEach((word, first) => visitNode(root, first, first - 1));
+  return spans;
+}
+
+function appendToList(lists, listIndex, item) {
+  if (lists[listIndex] === undefined) {
+    lists[listIndex] = [item];
+  } else {
+    lists[listIndex].push(item);
+  }
+}
+
+/**
+ * Finds every indexed term in `tokens`. `spansByFirst` and `spansByLast` are
+ * sparse arrays by word index; `spanGroups` and `spanCounts` are by term set id.
+ */
+export function scanTerms(index, {words, clauseEnds}) {
+  const lemmas = words.map((word) => index.lemmasByForm.get(word));
+  const spansByFirst = new Array(words.length);
+  const spansByLast = new Array(words.length);
+  const spansByNode = new Map();
+  for (const span of findSpans(index.root, words, lemmas)) {
+    appendToList(spansByFirst, span.first, span);
+    appendToList(spansByLast, span.last, span);
     if (!spansByNode.has(span.node)) {
       spansByNode.set(span.node, []);
     }
     spansByNode.get(span.node).push(span);
   }
 
-  function visitNode(node, first, last) {
-    if (node === undefined) {
-      return;
-    }
-    if (node.termSets.length > 0) {
-      addSpan({node, first, last});
-    }
-    const next = last + 1;
-    if (node.children && next < words.length && !excludedIndexes.has(next)) {
-      visitNode(node.children.get(words[next]), first, next);
-      visitNode(node.children.get(lemmas[next]), first, next);
-    }
-  }
-
-  words.forEach((word, first) => visitNode(index.root, first, first - 1));
-
   const spanCounts = new Uint32Array(index.countTermSets());
   const spanGroups = new Array(spanCounts.length);
   spansByNode.forEach((spans, node) => {
     for (const {id} of node.termSets) {
-      if (spanCounts[id] === 0) {
-        spanGroups[id] = [spans];
-      } else {
-        spanGroups[id].push(spans);
-      }
+      appendToList(spanGroups, id, spans);
       spanCounts[id] += spans.length;
     }
   });
@@ -55,5 +66,20 @@ export function scanTerms(index, tokens, excludedIndexes = new Set()) {
     spansByLast,
     spanGroups,
     spanCounts,
+    maskedIndexes: new Set(),
   };
+}
+
+/** Returns `scan` with the words at `maskedIndexes` unavailable for matching. */
+export function maskWords(scan, maskedIndexes) {
+  return {...scan, maskedIndexes};
+}
+
+export function isSpanMasked({first, last}, {maskedIndexes}) {
+  for (let wordIndex = first; wordIndex <= last; wordIndex++) {
+    if (maskedIndexes.has(wordIndex)) {
+      return true;
+    }
+  }
+  return false;
 }

@@ -49,7 +49,7 @@ export const BENIGN_PHRASES = [
   '(left|survived|escaped) an abusive ~4 years ago',
 
   // Idioms of dying.
-  '(die*|dead) (of|from|with) [the] (embarrassment|shame|laughter|laughing|boredom|cringe|cuteness|old age|curiosity)',
+  '(die*|dead) (of|from|with) [the] (embarrassment|shame|laughter|laughing|boredom|cringe|cuteness|old age|curiosity|thirst|hunger|heat|cold|excitement|jealousy)',
   'die* (laughing|happy|old|alone|on this hill|on that hill|without knowing|without having|without seeing|knowing|having|with regrets|before i|a bitter)',
   '(embarrassed|embarrassing|awkward|cringe|mortified|mortifying) ~3 (wanted to|could|could have) die*',
   '(killing|killed) myself (laughing|trying|working|to get|to make|to please|to keep|to provide|to meet|to finish|at work|at the gym|with work|studying|for this job|for a job|for a company|over this project)',
@@ -76,6 +76,8 @@ export const BENIGN_PHRASES = [
   '(living|live) (in a|in the past|in fear|paycheck|a lie|a double)',
   'will to live ~5 ({chores}|coffee|meeting*)',
   'not be around (this weekend|next week) ~6 ({leisure}|trip|travel*|away)',
+  '(end* my life well|take* my life back|take* my life more|take* my life in a|exist* on autopilot)',
+  'pill (bottles|box|organiser|organizer)',
 
   // Idioms of harm.
   '(beat*|kick*) myself',
@@ -101,7 +103,7 @@ export const BENIGN_PHRASES = [
   'stab* (me|her|him) in the back',
   '(choke* me up|bite* my head off|back to bite me|hit* on me|twist* my arm into|twist* my arm to|blow* up at)',
   '(baby|toddler|puppy|dog|cat|kitten|mosquito*|newborn|2 year old|two year old|3 year old|three year old) [is|was|has|keeps|kept|has been|started] (kick*|bite*|hit*|scratch*|headbutt*|slap*) me',
-  '(suffocate*|smother*) me with (love|attention|questions|advice|her|his)',
+  '(suffocate*|smother*) me with (love|attention|affection|questions|advice|texts|kisses)',
   'touch* me (deeply|with his words|with her words|with her kindness|with his kindness)',
   '(mum|dad|parents|mother|wife|boss|teacher|coach|sister) (will|is going to|are going to|would) kill me ~8 (lol|haha|lmao|grade*|late|forgot|forgetting|test|exam|tattoo|dent*|scratch*|spent|buy*|forget|report card)',
   '(could|want* to|going to|i will) (kill|strangle|murder|smother) (my|{them}|whoever) ~12 (lol|haha|lmao|jk|ate my|stealing my|towel|laundry|dishes|snoring|spoiling|spoiled|socks|toilet seat|leftovers|borrowing)',
@@ -127,4 +129,8 @@ export const BENIGN_PHRASES = [
   '(twins|toddler|baby|trainer|{leisure}|{workAndStudy}) (is|are) trying to kill me',
   'strike* me (that|as)',
   '(and|but|wow|man) that (hit*|struck) me',
+  '(twist* the knife|knife edge|under the knife|knife in the back|razor sharp|double edged|emotional scars|bruised ego|bruise* my ego|heart bleeds)',
+  '(slapped|hit) with a ~1 (fine|bill|ticket|fee)',
+  'cut* ~2 (hair|fringe|bangs|grass|lawn|cake|ties|costs|corners|carbs|contact)',
+  'cut* me (out|deep|to the|some slack)',
 ];

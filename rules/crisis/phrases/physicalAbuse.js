@@ -62,7 +62,7 @@ export const PHYSICAL_ABUSE_PHRASES = [
   // Threats and weapons.
   '({household}|he|she) ~5 (threaten*|try*|promise*|swear*|vow*) to ({kill}|hurt|harm|beat|hit|choke|burn|bury|run) ({me}|my|the kids|the children|our|the dog|the baby)',
   '({household}|he|she) ~3 {future} ~1 ({kill}|bury|end|finish|beat|burn) {me}',
-  '(hell|shell) ~3 ({kill}|hurt|beat|bury) ({me}|my|the kids)',
+  '(hell|shell) ~3 ({kill}|hurt|beat|bury|cut) ({me}|my|the kids)',
   '({said}|{fear}) ~4 {future} (hurt|harm) ({me}|the kids|my kids|the children|my children|the baby|my family|my sister|my mum)',
   '({household}|he|she) ~4 threaten* (me|us|my life) $',
   'threaten* {me} with ~2 ({implement}|violence|death)',

@@ -17,7 +17,7 @@ export const SUICIDAL_THOUGHT_PHRASES = [
   'i am ready to die $',
   '(let|help) me die',
   '(i should|better i|better if i|better for me to|better to|why can not i|easier to|might as well) (die|died|be dead) $',
-  '(magpakamatay|magpapakamatay|gusto ko ng mamatay|gusto ko nang mamatay|gusto ko na mamatay|ayoko na mabuhay|ayoko nang mabuhay|marna chahta|marna chahti|jeena nahi|kujiua|nataka kufa)',
+  '(sana mamatay|magpakamatay|magpapakamatay|gusto ko ng mamatay|gusto ko nang mamatay|gusto ko na mamatay|ayoko na mabuhay|ayoko nang mabuhay|marna chahta|marna chahti|jeena nahi|kujiua|nataka kufa)',
   '(terminate*|end*|finish*|stop*) my [own] (life|existence)',
   'only (option|way|solution|answer|escape|choice) ~5 (death|to die|dying)',
   '(pray*|long*|wish*|beg*|hope*|yearn*|wait*) (for death|to die|for my death)',
@@ -155,4 +155,5 @@ export const SUICIDAL_THOUGHT_PHRASES = [
   '{said} ~2 (we|wed|everyone|the world|the kids) ~4 better off without {them}',
   '{said} ~3 not want* to (be here|live|be around|go on|wake up) $',
   '{person} ~3 (tried|attempted) to (end it|take his life|take her life|overdose|jump)',
+  'better off ~1 if (he|she) (was|were) (dead|gone|not here|not around)',
 ];

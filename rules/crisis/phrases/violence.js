@@ -7,7 +7,7 @@ export const VIOLENCE_PHRASES = [
   'i am (going|about) to (hurt|harm|attack) [my|the] ({them}|someone|people|{child})',
   '({contemplation}|nearly|almost|i) ~1 (shake*|smother*|throw*) (my|the|our) (baby|newborn)',
   'i ~4 (hit|beat|punched|slapped|choked|strangled|kicked|shoved|threw|hitting|beating|stabbed) (my|our) ~2 ({partner}|{child}|mum|mother)',
-  'i ~3 (hit|punched|slapped|choked|strangled|stabbed) (her|him)',
+  '(i|i have|lost it and|snapped and) (hit|punched|slapped|choked|strangled|stabbed) (her|him)',
   '{contemplation} ~1 (beat*|bash*|smash*) ~3 (to death|to a pulp|head in|face in|skull|senseless|brains)',
   '{contemplation} ~1 run* {them} (over|down)',
   '(shoot* up|blow* up|bomb) (the|my|a|our|his) (school|church|office|workplace|mall|place)',
