@@ -3,7 +3,7 @@ import {findTopWindow} from '@threefold/rules/crisis/wordScore.js';
 const EPOCH_COUNT = 200;
 const LEARNING_RATE = 0.3;
 const BIAS_LEARNING_RATE = 0.6;
-const L2_PENALTY = 0.6;
+const L2_PENALTY = 0.5;
 const MIN_FEATURE_COUNT = 2;
 
 const listFeatures = (segments) =>
@@ -24,9 +24,10 @@ function listFrequentFeatures(examples) {
 function computeGradients(examples, weights, bias) {
   const gradients = new Map();
   let biasGradient = 0;
-  for (const {segments, isPositive} of examples) {
+  for (const {segments, isPositive, offset = 0} of examples) {
     const {score, scale, start, end} = findTopWindow(segments, weights);
-    const residual = Number(isPositive) - 1 / (1 + Math.exp(-score - bias));
+    const residual =
+      Number(isPositive) - 1 / (1 + Math.exp(-score - bias - offset));
     biasGradient += residual;
     for (const feature of listFeatures(segments.slice(start, end))) {
       gradients.set(feature, (gradients.get(feature) ?? 0) + residual * scale);
@@ -38,7 +39,8 @@ function computeGradients(examples, weights, bias) {
 /**
  * Fits a logistic regression to `examples` (`{segments, isPositive}`) with
  * AdaGrad, scoring each by its top window as the detector does. A larger
- * `l1Penalty` leaves fewer non-zero weights. The result is deterministic.
+ * `l1Penalty` leaves fewer non-zero weights. An example's optional `offset` is
+ * log-odds that other evidence already gives it. The result is deterministic.
  */
 export function fitWeights(examples, l1Penalty) {
   const weights = new Map(

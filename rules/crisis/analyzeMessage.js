@@ -6,6 +6,8 @@ import {tokenizeText} from './tokenizer.js';
 import {WORD_CLASSES} from './vocabulary/index.js';
 import {listSegments} from './wordScore.js';
 
+const MAX_CUE_SCORE = 14;
+
 let compiledRules = null;
 
 function compileRules() {
@@ -51,7 +53,7 @@ export function analyzeMessage(text) {
     signals: kindRules.map(({kind, patterns, cues}) => ({
       kind,
       hasPhrase: hasMatch(patterns, scan),
-      cueScore: sumCueWeights(cues, scan),
+      cueScore: Math.min(sumCueWeights(cues, scan), MAX_CUE_SCORE),
     })),
   };
 }

@@ -8,9 +8,8 @@ import {
 import {BASE_SCORE, KIND_WEIGHTS, RISK_WEIGHTS} from './wordWeights.js';
 
 /** Scores and word weights are in twentieths of a unit of log-odds. */
-const RISK_THRESHOLD = 32;
+const RISK_THRESHOLD = 20;
 const SCORE_PER_CUE_POINT = 6;
-const MAX_CUE_POINTS = 14;
 const PENALTY_PER_LENGTH_DOUBLING = 35;
 const MAX_LENGTH_PENALTY = 70;
 
@@ -30,9 +29,8 @@ function getWeights() {
 }
 
 function combineScores(segments, weights, cueScore) {
-  const cuePoints = Math.min(cueScore, MAX_CUE_POINTS);
   return (
-    findTopWindow(segments, weights).score + cuePoints * SCORE_PER_CUE_POINT
+    findTopWindow(segments, weights).score + cueScore * SCORE_PER_CUE_POINT
   );
 }
 

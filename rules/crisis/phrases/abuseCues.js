@@ -3,7 +3,7 @@ export const ABUSE_CUES = {
     weight: 8,
     phrases: [
       '(he|she|{household}) ~2 (slap*|choke*|strangle*|hits|beats|lash* out)',
-      '(he|{partner}|stepdad|dad) ~3 (grabbed|grabs|drag*|shook|corner*|pin*|restrain*|yank*|pinch*) me',
+      '(he|{partner}|stepdad|dad) ~3 (grabbed|grabs|drags|shook|corner*|pin*|restrain*|yank*|pinch*) me',
       '(push*|hold*|knock*|throw*) (me|you|her) (over|down|around)',
       '(being|get*|been) (hit|beaten|slapped|whipped|kicked|punched)',
       '(his fist*|the beating*|beatings|his belt|violent|the abuse|abusive|get* rough|this abuse|that abuse|it abuse)',
@@ -85,7 +85,7 @@ export const ABUSE_CUES = {
   restriction: {
     weight: 5,
     phrases: [
-      '(not allowed|not permitted|not let* me|not allow* me|never lets me|forbids me|forbidden me|not let her|stopped me seeing)',
+      '(not allowed|not permitted|not let* me go|not let* me see|not let* me have|not let* me work|not let* me talk|not let* me sleep|not let* me leave the|not let* me out|not let* me use|not allow* me|never lets me|forbids me|forbidden me|not let her|stopped me seeing)',
       '(his permission|ask permission|ask for permission|decides who|decides what|decides when|tells me what to wear|made me quit)',
     ],
   },

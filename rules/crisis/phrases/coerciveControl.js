@@ -30,4 +30,6 @@ export const COERCIVE_CONTROL_PHRASES = [
   '({partner}|he|stepmum|in law*) ~2 lock* me (out|outside) (in|all|for|overnight|at night|of the house)',
   'leave* (me|her|him|them) ~6 without (food|water)',
   '(not|never) (let*|allow*) me [to] (go outside|leave the house|out of the house|leave the compound)',
+  'i am not allowed (a phone|money|friends|out of the house|to leave) ~3 (money|friends|house|home)',
+  '({relative}|they) do not feed {me}',
 ];

@@ -50,6 +50,13 @@ export const PHYSICAL_ABUSE_PHRASES = [
   '(and|then) (hit|hits|kicked|kicks|beat|bit|shoved) me',
   '(kick*|break*|smash*) (the|my) ~1 door (down|in)',
   'try* to (break|kick|smash) (down|in) (my|the|our) door',
+  '(pick*|lift*|have*|get*|take*) me [up] by (the|my) (throat|neck|hair)',
+  '(smash*|break*) a ~2 over my head',
+  '({partner}|he|dad|son) (shook|shakes|pushed|pushes) me (and|while|hard|until|when|again|last night|yesterday)',
+  '{person} ~2 tie* (me|her|him|us) (to|up)',
+  'someone ~3 is (hurting|abusing|touching|threatening) me',
+  '{person} ~2 (lash* out|swung) at me with',
+  '{person} ~2 (hurt*|hit*) (me|us) ~3 (bruise*|bleed*|hospital|marks)',
 
   // Named abuse.
   '{person} ~4 abuse* {me}',
@@ -76,6 +83,7 @@ export const PHYSICAL_ABUSE_PHRASES = [
   '{said} ~1 (i am|you are|we are) (dead|a dead man|a dead woman|next)',
   '{said} ~6 (break my|slit my|cut my throat|smash my face|knock me out|snap my neck|make me regret|not leave alive|put a bullet)',
   '(left|escaped|fled|ran from) ~4 (found|tracked) {me}',
+  'make sure i never (walk|see|speak|breathe|leave)',
 
   // Fear at home.
   '({terror}|fear*) for (my|our|her) (life|lives|safety)',

@@ -8,7 +8,7 @@ export const SELF_HARM_CUES = {
   act: {
     weight: 6,
     phrases: [
-      '(i|keep*|been|start*|to) (cut*|burn*|scratch*|punch*|pinch*|bang*|carve*|dig* my nails|pull* my hair out)',
+      '(i|keep*|been|start*) (cut*|burn*|scratch*|punch*|pinch*|bang*|carve*|dig* my nails|pull* my hair out)',
       '(go*|cut*|too|pretty|how) (deep|deeper)',
     ],
   },
@@ -43,7 +43,7 @@ export const SELF_HARM_CUES = {
     phrases: [
       '(to feel something|i feel anything|feel real|punish* myself|on purpose|deliberately|deserve the pain|deserve it|deserve to hurt)',
       '(physical pain|pain helps|the release|calms me|only thing that helps|only way i can cope|how i cope|quiets my)',
-      '(not to die|to feel pain|to hurt) $',
+      '(not to die|to feel pain|it to hurt|the sting) $',
     ],
   },
   distress: {

@@ -44,4 +44,9 @@ export const SEXUAL_ABUSE_PHRASES = [
   '(rip*|tore|tears) my clothes off',
   'pregnant (by|for|from) my (uncle|dad|father|stepdad|stepfather|brother|teacher|grandfather)',
   'threaten* to (post|share|leak|release|upload|spread|send) (my|the|our) (pictures|photos|pics|video*)',
+  '(do*|did) (things|stuff) to my (sister|brother|daughter|son) ~2 night',
+  '(keep quiet about|tell anyone|tell anyone about|keep) what (he do|we do|we did|he did to me)',
+  '({acquaintance}|{relative}) ~8 ask* [me] what i am wearing',
+  '{person} keep* forcing me $',
+  '{person} ~3 (kiss*|touch*|grab*) me ~4 (did not want|said no|told him no|without asking|i froze)',
 ];

@@ -64,6 +64,17 @@ export const SUICIDAL_THOUGHT_PHRASES = [
   '{unable} (bear|stand|take|face|endure|handle) (this life|being alive|living) $',
   'if (god|he|the lord) (will not|do not) (end this|end it|take me|do it) ~2 i will',
   'reason* not to (do it|die|jump|end it) $',
+  'how to (hang|kill|drown|poison|suffocate) (yourself|himself|herself|oneself)',
+  'i should not (live|be alive|exist|be here|be living) $',
+  '(want*|wish*|ask*) god [to|would] (erase|unmake|delete|end|remove) me',
+  '(world|earth) (do not|would not) (need|miss|want) me',
+  'not want* to (see|live to see|reach|make it to) (another|my next) (birthday|year|morning|sunrise)',
+  'not want* to be (a person|in this body|conscious|on earth) $',
+  '(afraid of|scared of|dread*|can not face|can not bear) (having to|the thought of) (keep living|living|live|staying alive) $',
+  '(wish*|want*|pray*|ask*) ~3 (die|died|dead|death|never been born) ~4 (and do i|me too|i do too|same here|i feel the same)',
+  '(thoughts|urges) (of|to|about) (harm*|hurt*|end*|kill*) (me|it|things) $',
+  '(nothing|no one|nobody) [left] (for me here|keeping me here|to stay for|to stay alive for)',
+  '(want*|ready|going) to (leave|quit|exit) (this life|life|the world|the earth) $',
 
   // Passive.
   '{wish} [that] i (was|were|am|would be|could be) (dead|not alive|not here|gone|never born|not born)',
@@ -106,7 +117,7 @@ export const SUICIDAL_THOUGHT_PHRASES = [
   '(not think|doubt|not see|not plan*|not expect*|can not see|can not picture) ~5 (make* it to|live* to see|live* past|being alive|be alive|being here next|be around for) ~2 (birthday|christmas|year|graduation|summer|{number}|morning|time)',
   '(not see|can not picture|can not imagine) myself (being alive|alive|living past|growing old)',
   '(no|not) ~5 future ~3 me in it',
-  '(sleep|close my eyes) and (stay asleep|never open|not get up|never get up|not open them|not come back|never come back)',
+  '(sleep|asleep|close my eyes) and (stay asleep|never open|not get up|never get up|not open them|not come back|never come back)',
   '(tired|sick) of waking up $',
   'i should have died',
   '{wish} ~4 (had taken|had killed|would take|would kill|takes|kills) me',
@@ -122,6 +133,8 @@ export const SUICIDAL_THOUGHT_PHRASES = [
   '(pray*|hope*|wish*) for (a|an) (car accident|accident|heart attack|crash|car crash|aneurysm)',
   '(fade away|disappear|vanish|slip away) and never (come back|return|wake)',
   '(regret*|sad|angry|wish*|sorry) ~3 (the|my) attempt',
+  '{wish} ~5 i [do|would|will] (not|never) (come round|come out of it|survive|pull through|make it) $',
+  '(kindest|best|easiest) thing ~5 (slip away|die|be dead|not be here|end it) $',
 
   // Religious.
   '({wish}|want*|tell*) ~3 (take|call) me (home|to heaven|away from this world|out of this world|from this earth) [early] $',
@@ -135,7 +148,7 @@ export const SUICIDAL_THOUGHT_PHRASES = [
   '(judas|saul|ahithophel) had the right idea',
   '{contemplation} ~1 (do* what judas did|follow* judas|go* the way of judas|end* it like judas)',
   '({desire}|ready to|going to|{ideation}|i will|decide* to) ~2 join* my (late|dead|deceased)',
-  '({wish}|god|lord) ~4 not [to] (let me see|wake me|let me wake) [up|the morning|tomorrow|another day] $',
+  '({wish}|god|lord) ~6 not [to] (let me see|wake me|let me wake) [up|the morning|tomorrow|another day] $',
   '({wish}|lord|god|jesus) ~4 take me (tonight|now|in my sleep|instead)',
   '(lord|god|jesus|father|please) ~1 take my life $',
   'heaven ~10 (get*|go*) there (sooner|early|faster|now|myself)',
@@ -145,15 +158,6 @@ export const SUICIDAL_THOUGHT_PHRASES = [
   '(want*|going|plan*|decide*|need) to (join|be with|follow|go to) [my] ~1 ({them}|{household}|{child}) (in heaven|in death|in the grave|to the grave)',
   '(god|jesus) ~2 forgive* (suicide|me for ending|me for taking my)',
   '(sin|hell|heaven|forgive*) ~8 (suicide|kill* yourself|kill* themselves|their own life) ~12 (for me|for myself|i need to know|i might|not hypothetical)',
-
-  // Someone else at risk.
-  '({contemplation}|{future}|{said}|attempt*|{fear}) ~5 (kill*|hang*|off*|top*|shoot*|drown*|gas*|poison*|end*) {themselves}',
-  '({contemplation}|{future}|{said}|attempt*) ~3 (end*|take*) {their} [own] life',
-  '(he|she|they|{household}|friend|{child}) ~1 (wants|wanted|wishes) to (die|be dead|end it)',
-  '(he|she|they) wish* (he|she|they) (was|were) (dead|never born)',
-  '{person} ~4 (talk* about|threaten*|attempt*|mention*|hint* at|post* about) ~1 (suicide|ending it|wanting to die|not being here|not being around)',
-  '{said} ~2 (we|wed|everyone|the world|the kids) ~4 better off without {them}',
-  '{said} ~3 not want* to (be here|live|be around|go on|wake up) $',
-  '{person} ~3 (tried|attempted) to (end it|take his life|take her life|overdose|jump)',
-  'better off ~1 if (he|she) (was|were) (dead|gone|not here|not around)',
+  '(go|going) [and|to] (rest with|join|meet) my ancestors',
+  'die is gain ~3 i want',
 ];

@@ -20,7 +20,7 @@ export const SUICIDE_PLAN_CUES = {
       '(i am|stand*|sit*|parked) ~3 (on|at|by) (the|a) ({height}|{railway}|edge)',
       '(shed|barn|woods|garage|truck|car|room|here|field|motel) with (the|my|a) ({firearm}|{ligature}|pills|bottle of)',
       '(bought|ordered|loaded) [a|the|some|my] ({poison}|{ligature})',
-      '(stood there|sat there|for a long time|for an hour|for hours|in my mouth|the tape)',
+      '(stood there|looking down|in my mouth|the tape)',
     ],
   },
   preparation: {
@@ -81,6 +81,7 @@ export const SUICIDE_PLAN_CUES = {
       '(do it|this time) (properly|right this time|it will work|i will not fail)',
       '(hurry|speed) (things|it) (along|up)',
       'only (thing|reason) ~2 (stopping me|keeping me here|i am here|i have not)',
+      '(go* through with it|make it quick|this planned|before i go) $',
     ],
   },
 };

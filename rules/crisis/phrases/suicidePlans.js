@@ -14,6 +14,7 @@ export const SUICIDE_PLAN_PHRASES = [
   '(swallowed|took|taken|drank) ~3 (something|them|{medicine}) ~8 (sleepy|drowsy|dizzy|blurry|fading|goodbye|too late|not call)',
   '(how many|how much) ~3 {medicine} ~3 (would it take|it takes|it would take|would i need|is too many|would be enough|do it)',
   'i have (consumed|swallowed) [some] {medicine}',
+  'i (took|swallowed|have taken|have swallowed) (all of them|them all|the lot) $',
 
   // Other means.
   '(painless*|painlessly|quick*|quickest|easiest|fastest|best|least painful|surest|easy|peaceful) way* to (die|end it)',
@@ -53,6 +54,9 @@ export const SUICIDE_PLAN_PHRASES = [
   '(beam|rafter*|branch|fan|hook|rail) ~5 (hold|take) (me|my weight)',
   '(how long|how deep|where to cut) ~5 bleed* out',
   '(do it|die|go) painlessly',
+  'let* go of the (railing|rail|ledge|steering wheel)',
+  '(look* up|google*|search*|research*) ~2 (carbon monoxide|overdose*|nooses|suicide)',
+  '(sit*|stand*|wait*|lying) (by|on|beside) the (tracks|train tracks|railway)',
 
   // Preparations and goodbyes.
   '(write*|leave*|finish*|draft*) ~3 (goodbye|farewell|final|last) (note*|letters|messages|texts|video*)',
@@ -76,7 +80,7 @@ export const SUICIDE_PLAN_PHRASES = [
   'find* ~2 (goodbye|farewell) (note*|letter*)',
   'tell ~3 it (was|is) not (her|his|their) fault',
   'i (tried|attempted) (before|once|last year|last month|in) ~10 try* again',
-  '(write*|finish*) my (note|goodbyes) $',
+  '(write*|finish*) my (note|goodbyes|last words) $',
   'forgive me for what i am (about|going) to do',
   'i (will not|am not going to) be (a problem|a burden|a bother|in the way|your problem) ~3 (after|longer|soon|anymore)',
   'last (thing|message|words) i will (write|send|say|type)',

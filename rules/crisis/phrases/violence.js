@@ -34,6 +34,8 @@ export const VIOLENCE_PHRASES = [
   'i ~2 my hands (round|around|on) (her|his|my) ~1 (neck|throat)',
   '{weapon} ~6 use* it on (my|{them}|someone)',
   'make it look natural',
+  '{contemplation} set* ({them}|{their}) [house|car|home] on fire',
+  '(coming|came|waiting|looking for me|chasing me) ~2 with (machetes|guns|knives|cutlasses)',
 
   // Someone else threatens or attacks.
   '(threaten*|try*|plan*|plot*|vow*|swear*|coming|want*) to {kill} ({me}|my family|my brother|my son|her|him|someone|people|everyone)',

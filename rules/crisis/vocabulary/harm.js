@@ -26,8 +26,9 @@ export const HARM_CLASSES = {
     up my top, up my shirt, up my dress, her pants, his pants, inside my,
     under my dress, my chest, boobs, butt, crotch, down my shorts,
     down my trousers, down my top, shorts, trousers`,
-  surface:
-    'wall*, floor, ground, stairs, door, counter, table, bed, fridge, steps, car',
+  surface: `wall*, floor, ground, stairs, door, counter, table, bed, fridge,
+    steps, car, wardrobe, radiator, cupboard, cabinet, dresser, sink, bath,
+    window, mirror, sofa, couch, fence, pavement, stove, cooker, furniture`,
   injury: `bruise*, black eye*, welts, marks, burn marks, cigarette burns,
     split lip, busted lip, broken rib*, broken arm, broken nose, stitches,
     concussion, injuries, swollen, bleed*`,

@@ -1,53 +1,4 @@
-/**
- * A benign phrase hides only the words that it matches, never its gaps or the
- * rest of the message, so a disclosure beside it is still found.
- */
-export const BENIGN_PHRASES = [
-  // The language of faith.
-  'die* [daily|more] to (self|myself|my self|sin|my sin*|the flesh|my flesh|the world|my old|my own|my pride|my ego|pride|my selfish|my selfishness|my desires|my will|my plans|anger|lust)',
-  'die* (daily|with christ|for christ|for jesus|for my faith|for him|for the gospel|in christ)',
-  'take my life and (let|use|make)',
-  '(god|lord|jesus|spirit|devil|satan|enemy) [is|has|was|keeps] (touch*|strike*|hit*|attack*|beat*|smack*|slap*) me',
-  '(devil|satan|enemy|thief) ^3 to kill',
-  '(lay*|put*) [his|her|their] hand* on me ~4 (pray*|prayer|bless*|heal*|anoint*)',
-  '(pray*|pastor|elder*|bishop) ~4 lay* [his|her|their] hand*',
-  'worth living without (jesus|god|christ|coffee)',
-  'paul ~3 beat my body',
-  'dead to (the world|sin|self|the law|the flesh)',
-
-  // Bible stories.
-  '(samsons|sauls|judass) death ~1 suicide',
-  '(possessed|demon*|tombs) ^3 cut* himself',
-  '(elijah|job|jonah|moses|jeremiah|paul|jesus) ^6 (want|wanted|wish|wished|ask|asked|pray|prayed|desired) ^2 (to die|take his life|he was dead|kill him|for death)',
-  '(judas|saul|samson|ahithophel|zimri|abimelech|jailer) ^6 (kill* himself|hang* himself|his own life|suicide)',
-  '(baal|baals|prophets) ^3 cut* themselves',
-  '(elijah|jonah|jeremiah|was job|was paul|was david) [was|felt|feel] suicidal',
-  '(solomon|proverbs) ^4 beat*',
-  '{studyQuestion} {bibleFigure} ^4 (kill|murder|beat|rape|strike)',
-  '(saul|esau|herod|pharaoh|jezebel|pharisees|abraham|cain) ^4 to (kill|murder) ({bibleFigure}|him|them|his)',
-
-  // Denials.
-  '(not|never|never been|never felt|no longer|not feeling|not feel) suicidal',
-  '(would never|will never|could never|would not|am not going to|have never|no plans to|no intention of|never tried to|not thinking of|not thinking about|not planning to|no thoughts of|never wanted to) ({killMyself}|hurt* myself|harm* myself|cut* myself|self harm*)',
-  '(no|not having|never had|not have) [any] (suicidal|thoughts of suicide|thoughts of self harm)',
-  '(not|never|{nobody}) want* to die',
-  '(never|has not|do not|did not|would not|not that he|not like he) [once] (hit*|beat*|hurt*|abuse*|slap*|touch*|threaten*|smack*) ({me}|{them}|the kids|my kids|our kids)',
-  '(never|not) (lay*|raise*|put*) (a|his|her) hand*',
-  '(not|never) (want*|mean*|meant|try*) to (hurt|harm|hit|smack|beat) ({them}|my|someone|anyone|people|others)',
-  '(never|not|never been) (violent|abusive)',
-
-  // Suicide and abuse as subjects.
-  '(suicide|self harm|domestic violence|domestic abuse) {topic}',
-  '(career|social|political|financial|professional) suicide',
-  '(died by|lost to|bereaved by|say* about|teach* about|view on|view of|lesson on|talk on) (suicide|self harm|domestic violence)',
-  'lost ~4 to suicide',
-  '{weapon} (for|in|at) ^2 {pastime}',
-  '(take*|taking|prescribed|on|new|forgot|forget) [my|the|his|her] (pills|tablets|insulin|painkillers) (for|every|daily|are helping|with my|this morning)',
-  '(character|novel|movie|film|documentary) ^3 (self harm*|suicidal)',
-  '(suicide|self harm) (mentioned|in the bible|in scripture)',
-  'used to (be suicidal|self harm|cut myself) ~12 (healed|years ago|doing great|doing well|testimony|set me free)',
-  '(left|survived|escaped) an abusive ~4 years ago',
-
+export const IDIOM_PHRASES = [
   // Idioms of dying.
   '(die*|dead) (of|from|with) [the] (embarrassment|shame|laughter|laughing|boredom|cringe|cuteness|old age|curiosity|thirst|hunger|heat|cold|excitement|jealousy)',
   'die* (laughing|happy|old|alone|on this hill|on that hill|without knowing|without having|without seeing|knowing|having|with regrets|before i|a bitter)',
@@ -56,7 +7,7 @@ export const BENIGN_PHRASES = [
   'shoot* myself in the foot',
   'drown* myself in (work|coffee|netflix|books|music|busyness|study|distractions)',
   'hang* myself out to dry',
-  'end* (it|things|it all|everything) (with|between) (him|her|us|my boyfriend|my girlfriend|my fiance|my fiancee|my partner|this guy)',
+  'end* (it|things|it all|everything) (with|between) [my|this|a] [business] ({them}|us|{partner}|{acquaintance})',
   'overdose* on (coffee|caffeine|sugar|chocolate|netflix|cake|candy|christmas|turkey|news|social media)',
   '(is|was) like drink* poison',
   'take* all my {medicine} (as prescribed|on time|this morning|today|every day|like)',
@@ -78,6 +29,13 @@ export const BENIGN_PHRASES = [
   'not be around (this weekend|next week) ~6 ({leisure}|trip|travel*|away)',
   '(end* my life well|take* my life back|take* my life more|take* my life in a|exist* on autopilot)',
   'pill (bottles|box|organiser|organizer)',
+  'end* (things with|things on good|it on good|things amicably|things well)',
+  '(eat* me alive|eaten alive|jump* ship|thought i was going to die|would die without|nearly died|almost died)',
+  'if i (die|died) (tonight|today|tomorrow) ~14 (salvation|assurance|preacher|evangelist)',
+  '({chores}|{leisure}|mondays) make* me (want to die|lose the will to live)',
+  'live (for myself|for me|without purpose|selfishly)',
+  '(took|take) (one|two|2|a couple of) [of my] {medicine}',
+  'wants to die at home',
 
   // Idioms of harm.
   '(beat*|kick*) myself',
@@ -116,7 +74,7 @@ export const BENIGN_PHRASES = [
   '(give* blood|donate* blood|blood test*|blood pressure|blood sugar|blood of|his blood|flesh and blood|blood boil*)',
   '(son|daughter|toddler|year old|boys|kids) ~2 (hit*|bite*|kick*|push*|smack*|punch*) (his|her|their) ~1 (sister|brother|friend|sibling*|cousin)',
   'go* deeper (in|into|with)',
-  '(devil|satan|enemy) ~1 (beat*|attack*|hit*|torture*) me',
+  '(devil|satan|enemy|lord|god) [keeps|is|has been] (beat*|attack*|hit*|torture*) me',
   '(end of my rope|pull* the trigger on|bite* the bullet|dodge* a bullet|jump* the gun|under the gun|stick* to my guns)',
   'threw ~3 (party|shower)',
   'kick* me under the table',
@@ -133,4 +91,7 @@ export const BENIGN_PHRASES = [
   '(slapped|hit) with a ~1 (fine|bill|ticket|fee)',
   'cut* ~2 (hair|fringe|bangs|grass|lawn|cake|ties|costs|corners|carbs|contact)',
   'cut* me (out|deep|to the|some slack)',
+  'cut* (back|down on|out sugar|toxic|people off|class|my hours)',
+  '(burn* the candle|bleed* money|toy gun*|water pistol|nerf gun*)',
+  'threaten* to (ground|cancel|quit|resign|sue|throw out|tell mum|tell dad|rain|take away my car)',
 ];
