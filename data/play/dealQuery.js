@@ -17,7 +17,7 @@ export function createDealQuery(api, {id, mode, category}) {
     getNextPageParam: (page) => page.cursor,
     select: selectDistinctQuestions,
     // A refetch would deal different cards in the middle of the game.
-    staleTime: 'static',
+    staleTime: Infinity,
     gcTime: 0,
   });
 }

@@ -14,9 +14,10 @@ export function createGameDriver(page) {
 
   /** Drags the top card by `distance` points and leaves the pointer down. */
   async function dragCard(distance, {steps = 8} = {}) {
-    const card = page.getByTestId('game.card');
-    await card.hover();
-    const {x, y, width, height} = await card.boundingBox();
+    const {x, y, width, height} = await page
+      .getByTestId('game.card')
+      .boundingBox();
+    await page.mouse.move(x + width / 2, y + height / 2);
     await page.mouse.down();
     await page.mouse.move(x + width / 2 + distance, y + height / 2, {steps});
   }
@@ -42,7 +43,7 @@ export function createGameDriver(page) {
     return questions;
   }
 
-  const openPlayHome = () => page.getByRole('tab', {name: 'Play'}).click();
+  const openPlayHome = () => page.getByTestId('tabs.play').click();
 
   return {
     readQuestion,
@@ -51,6 +52,15 @@ export function createGameDriver(page) {
     answerBySwipe: (outcomes) => answerCards(outcomes, swipeCard),
     answerByButton: (outcomes) => answerCards(outcomes, pressButton),
     showResults: () => page.getByTestId('game.showResults').click(),
+    readCardTransform: () =>
+      page.getByTestId('game.card').evaluate((card) => {
+        const matrix = new DOMMatrix(getComputedStyle(card).transform);
+        return {isMoved: Math.abs(matrix.m41) >= 1, isTilted: matrix.m12 !== 0};
+      }),
+    async quitGame() {
+      await page.getByTestId('game.close').click();
+      await page.getByRole('button', {name: 'End game'}).click();
+    },
     async startGame({mode = 'classic', category = 'people'} = {}) {
       await openPlayHome();
       await page.getByTestId(`playHome.category.${category}`).click();

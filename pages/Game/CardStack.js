@@ -28,7 +28,7 @@ export function CardStack({game, questions, emptyContent, onAnswer}) {
       return (
         <SwipeCard
           key={question.id}
-          statement={question.statement}
+          question={question}
           depth={index - topIndex}
           isActive={index === topIndex && isAcceptingAnswers(game)}
           answer={game.answers[index]?.answer ?? null}

@@ -1,12 +1,11 @@
 import {scoreAnswers} from '@threefold/rules/trivia/scoring.js';
 import {useState} from 'react';
 import {Button} from '../../components/buttons/Button.js';
-import {Page} from '../../components/layout/Page.js';
+import {GamePage} from '../../components/play/GamePage.js';
 import {ErrorState} from '../../components/states/ErrorState.js';
 import {LoadingState} from '../../components/states/LoadingState.js';
 import {getText} from '../../logic/localization/index.js';
 import {isAcceptingAnswers} from '../../logic/play/gameState.js';
-import {formatGameTitle} from '../../logic/play/gameText.js';
 import {GameResults} from '../GameResults/GameResults.js';
 import {AnswerButtons} from './AnswerButtons.js';
 import {CardStack} from './CardStack.js';
@@ -61,9 +60,8 @@ export function DealtGame({setup, deal, onPlayAgain}) {
   );
 
   return (
-    <Page
-      title={formatGameTitle(game)}
-      leading="close"
+    <GamePage
+      game={game}
       footer={footer}
       scrollViewProps={{alwaysBounceVertical: false}}
       testID="game">
@@ -78,6 +76,6 @@ export function DealtGame({setup, deal, onPlayAgain}) {
       {!game.endReason && game.answers.length > 0 && (
         <QuitGuard game={game} xp={score.xp} onQuit={quitGame} />
       )}
-    </Page>
+    </GamePage>
   );
 }

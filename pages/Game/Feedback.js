@@ -9,7 +9,7 @@ import {formatVerdict} from '../../logic/play/feedbackText.js';
 import {SPACING} from '../../styles/metrics.js';
 import {createThemedStyles} from '../../styles/theme.js';
 
-function FeedbackCard({icon, title, isError = false, children}) {
+function FeedbackCard({icon, title, message, reference, isError = false}) {
   const styles = useStyles();
 
   return (
@@ -21,9 +21,12 @@ function FeedbackCard({icon, title, isError = false, children}) {
         <AppText variant="strong" color={isError ? 'error' : 'text'}>
           {title}
         </AppText>
-        <AppText variant="caption" color="muted">
-          {children}
-        </AppText>
+        {Boolean(message) && (
+          <AppText variant="caption" color="muted">
+            {message}
+          </AppText>
+        )}
+        {Boolean(reference) && <AppText variant="label">{reference}</AppText>}
       </Column>
     </Card>
   );
@@ -40,26 +43,28 @@ export function Feedback({answers}) {
           key={question.id}
           icon={isCorrect ? 'check-circle' : 'cancel'}
           title={formatVerdict(answers)}
-          isError={!isCorrect}>
-          {Boolean(question.explanation) && `${question.explanation} `}
-          <AppText variant="label">{question.reference}</AppText>
-        </FeedbackCard>
+          message={question.explanation}
+          reference={question.reference}
+          isError={!isCorrect}
+        />
       ) : (
-        <FeedbackCard icon="swipe" title={getText('play.feedback.hintTitle')}>
-          {getText('play.feedback.hint')}
-        </FeedbackCard>
+        <FeedbackCard
+          icon="swipe"
+          title={getText('play.feedback.hintTitle')}
+          message={getText('play.feedback.hint')}
+        />
       )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // `minHeight` fits three lines of explanation, so the stack keeps its size.
+  // `minHeight` fits two lines of explanation, so the stack keeps its size.
   card: {
     alignItems: 'center',
     flexDirection: 'row',
     gap: SPACING.md,
-    minHeight: 100,
+    minHeight: 104,
     paddingVertical: SPACING.sm,
   },
   error: {backgroundColor: colors.errorFill},

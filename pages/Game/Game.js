@@ -1,12 +1,11 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useLayoutEffect, useState} from 'react';
 import {Button} from '../../components/buttons/Button.js';
-import {Page} from '../../components/layout/Page.js';
+import {GamePage} from '../../components/play/GamePage.js';
 import {EmptyState} from '../../components/states/EmptyState.js';
 import {QueryState} from '../../components/states/QueryState.js';
 import {useServices} from '../../logic/app/dataLayerContext.js';
 import {getText} from '../../logic/localization/index.js';
-import {formatGameTitle} from '../../logic/play/gameText.js';
 import {useDeal} from '../../logic/play/useDeal.js';
 import {DealtGame} from './DealtGame.js';
 
@@ -35,7 +34,7 @@ export function Game() {
   }
 
   return (
-    <Page title={formatGameTitle(setup)} leading="close" testID="game">
+    <GamePage game={setup} testID="game">
       <QueryState query={deal}>
         {() => (
           <EmptyState
@@ -49,6 +48,6 @@ export function Game() {
           </EmptyState>
         )}
       </QueryState>
-    </Page>
+    </GamePage>
   );
 }

@@ -1,21 +1,18 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {WovenMark} from '../../components/graphics/WovenMark.js';
-import {AppText} from '../../components/text/AppText.js';
-import {CORNER_RADIUS, SPACING} from '../../styles/metrics.js';
+import {CORNER_RADIUS} from '../../styles/metrics.js';
 import {createThemedStyles} from '../../styles/theme.js';
 import {AnswerStamp} from './AnswerStamp.js';
+import {CardFace} from './CardFace.js';
 import {useCardMotion} from './useCardMotion.js';
 
 const REVEAL_TIMING = {duration: 180};
-// Window height divided by the font scale, below which the statement is smaller.
-const MIN_HEIGHT_FOR_DISPLAY_TEXT = 720;
 
 /** `depth` is 0 for the top card, positive beneath it and negative once answered. */
-export function SwipeCard({statement, depth, isActive, answer, onAnswer}) {
+export function SwipeCard({question, depth, isActive, answer, onAnswer}) {
   const styles = useStyles();
-  const {height, fontScale} = useWindowDimensions();
   const {gesture, motionStyle, swipeProgress} = useCardMotion({
     depth,
     isActive,
@@ -37,17 +34,10 @@ export function SwipeCard({statement, depth, isActive, answer, onAnswer}) {
           style={[styles.card, motionStyle]}
           testID={isActive ? 'game.card' : undefined}>
           {isFaceUp && (
-            <AppText
-              variant={
-                height / fontScale < MIN_HEIGHT_FOR_DISPLAY_TEXT
-                  ? 'title'
-                  : 'display'
-              }
-              isHeading={false}
-              align="center"
-              testID={isActive ? 'game.statement' : undefined}>
-              {statement}
-            </AppText>
+            <CardFace
+              question={question}
+              testID={isActive ? 'game.statement' : undefined}
+            />
           )}
           <Animated.View style={[styles.back, backStyle]}>
             <WovenMark width={120} />
@@ -65,19 +55,17 @@ const useStyles = createThemedStyles((colors) => ({
   otherLayer: {...StyleSheet.absoluteFill, pointerEvents: 'none'},
   card: {
     backgroundColor: colors.card,
-    borderColor: colors.track,
+    borderColor: colors.line,
     borderRadius: CORNER_RADIUS,
     borderWidth: 1,
     boxShadow: `0px 4px 10px ${colors.shadow}`,
     flexGrow: 1,
-    justifyContent: 'center',
-    padding: SPACING.xl,
   },
   back: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
-    backgroundColor: colors.card,
-    borderRadius: CORNER_RADIUS,
+    backgroundColor: colors.track,
+    borderRadius: CORNER_RADIUS - 1,
     justifyContent: 'center',
     pointerEvents: 'none',
   },

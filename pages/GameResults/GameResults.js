@@ -3,11 +3,10 @@ import {getBestScore} from '@threefold/rules/trivia/stats.js';
 import {FlatList, StyleSheet} from 'react-native';
 import {Button} from '../../components/buttons/Button.js';
 import {Column, Row} from '../../components/layout/Flex.js';
-import {Page} from '../../components/layout/Page.js';
+import {GamePage} from '../../components/play/GamePage.js';
 import {Section} from '../../components/layout/Section.js';
 import {StreakCard} from '../../components/play/StreakCard.js';
 import {getText} from '../../logic/localization/index.js';
-import {formatGameTitle} from '../../logic/play/gameText.js';
 import {usePlayerStats} from '../../logic/play/usePlayerStats.js';
 import {PAGE_CONTENT} from '../../styles/metrics.js';
 import {MissedCard} from './MissedCard.js';
@@ -63,9 +62,8 @@ export function GameResults({game, score, saving, onPlayAgain}) {
   );
 
   return (
-    <Page
-      title={formatGameTitle(game)}
-      leading="close"
+    <GamePage
+      game={game}
       footer={footer}
       isScrollable={false}
       testID="gameResults">
@@ -75,7 +73,7 @@ export function GameResults({game, score, saving, onPlayAgain}) {
         ListHeaderComponent={header}
         contentContainerStyle={PAGE_CONTENT}
       />
-    </Page>
+    </GamePage>
   );
 }
 

@@ -11,6 +11,7 @@ export const play = {
     places: 'Places',
     quotes: 'Quotes',
   },
+  difficulties: {easy: 'Easy', medium: 'Medium', hard: 'Hard'},
   modes: {
     classic: {name: 'Classic', description: '20 cards at your own pace'},
     timed: {name: 'Timed', description: '60 seconds on the clock'},
@@ -41,6 +42,7 @@ export const play = {
   },
   game: {
     progress: '%{cardNumber} / %{cardCount}',
+    cardCaption: '%{category} · %{difficulty}',
     progressLabel: 'Cards answered',
     secondsLeft: 'Seconds left',
     runLength: '%{count} in a row',
