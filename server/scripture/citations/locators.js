@@ -1,13 +1,13 @@
 import {createPassage} from '@threefold/rules/references.js';
 import {CARDINAL, parseNumber} from './numbers.js';
 import {matchAt} from './spans.js';
-import {CLOCK_SUFFIX, COUNTED_NOUN} from './vocabulary.js';
+import {CLOCK_SUFFIX, COUNTED_NOUN, UNIT} from './vocabulary.js';
 
 // A locator is the numeric part of a reference: "3:16-18", "chapter 3", "v. 4".
 
 export const CHAPTER_WORD = '(?:chapters?|chap\\.?|ch\\.?)';
 export const VERSE_WORD = '(?:verses?|vv?\\.?)';
-const QUANTITY_SUFFIX = `(?:[ -]${COUNTED_NOUN}\\b| ?${CLOCK_SUFFIX}\\b|%|,\\d{3}|(?:st|nd|rd|th|s)\\b)`;
+const QUANTITY_SUFFIX = `(?:[ -](?:${UNIT}|${COUNTED_NOUN})\\b| ?${CLOCK_SUFFIX}\\b|%|,\\d{3}|(?:st|nd|rd|th|s)\\b)`;
 const VERSE_SEPARATOR = `(?::|\\.(?=\\d)| ?: (?=\\d)(?!\\d+${QUANTITY_SUFFIX})| :|,? ?(?:and |at )?${VERSE_WORD} ?|(?<=[a-z]) (?=[a-z]))`;
 const RANGE_SEPARATOR = `(?: ?-{1,2} ?| (?:to|through|thru) )(?:(?:chapter|verse) )?(?!${CARDINAL}${QUANTITY_SUFFIX}|\\d [a-z]+\\.? \\d+:)|-`;
 const VERSE_PART = '(?:[abc]\\b)?';

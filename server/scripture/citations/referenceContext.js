@@ -4,9 +4,11 @@ import {
   CITING_VERB,
   CLOCK_SUFFIX,
   COMMON_WORD,
+  FIRST_NAME_BOOK,
   NON_CANONICAL_BOOK,
   PERSON_VERB,
   TIME_OF_DAY_WORD,
+  UNIT,
 } from './vocabulary.js';
 
 // Decides from the words around it whether "Name 3:30" is a reference.
@@ -16,6 +18,12 @@ const CLOCK_TIME = /^(?:[01]?\d|2[0-3])[:.][0-5][05](?:\D|$)/;
 const COMMON_NAME = new RegExp(`^${COMMON_WORD}$`, 'i');
 const AMBIGUOUS_NAME = new RegExp(`^(?:${AMBIGUOUS_BOOK}|[a-z]{2,3})$`);
 const NON_CANONICAL_NAME = new RegExp(`^${NON_CANONICAL_BOOK}$| of `, 'i');
+const EVERYDAY_NAME = new RegExp(
+  `^(?:${FIRST_NAME_BOOK}|${AMBIGUOUS_BOOK})$`,
+  'i',
+);
+const SENTENCE_START = /(?:^|[.!?:\n-] ?)$/;
+const UNIT_AFTER = new RegExp(`^(?:[ -]${UNIT}\\b|[%a-z]|,\\d)`, 'i');
 const CLOCK_AFTER = new RegExp(`^ ?${CLOCK_SUFFIX}\\b`, 'i');
 const TIME_AFTER = new RegExp(`^ ${TIME_OF_DAY_WORD}\\b`, 'i');
 const PERSON_BEFORE = new RegExp(`\\b${PERSON_VERB} $`, 'i');
@@ -45,6 +53,16 @@ export function hasCitingWords({before, after}) {
   return CITING_BEFORE.test(before) || CITING_AFTER.test(after);
 }
 
+function isCount(name, locator, surroundings) {
+  // A name that opens a sentence is its subject, but "Mark" may be a verb.
+  const isSubject = SENTENCE_START.test(surroundings.before) && name !== 'Mark';
+  const mayBePerson =
+    EVERYDAY_NAME.test(name) && !isSubject && !hasCitingWords(surroundings);
+  return (
+    locator.isQuantity && (mayBePerson || UNIT_AFTER.test(surroundings.after))
+  );
+}
+
 function isKnownBookReference({name, ordinal}, locator, surroundings) {
   if (isCommonWord(name)) {
     // "Is 40:31" cites Isaiah; "Is 3:30 too late?" and "it is 3:16" do not.
@@ -67,7 +85,7 @@ function isKnownBookReference({name, ordinal}, locator, surroundings) {
   if (/^Psalms?$/.test(name)) {
     return !(locator.isSpelled && locator.isQuantity);
   }
-  if (locator.isQuantity) {
+  if (isCount(name, locator, surroundings)) {
     return false;
   }
   if (locator.isSpelled) {
@@ -97,10 +115,11 @@ function isUnknownBookReference(bookName, locator, surroundings) {
     return locator.text.includes(':') && CITING_AFTER.test(surroundings.after);
   }
   const isCited = ordinal !== null || hasTitle || hasCitingWords(surroundings);
-  const startsSentence = /(?:^|[.!?:\n-] ?)$/.test(surroundings.before);
+  const startsSentence = SENTENCE_START.test(surroundings.before);
   if (locator.text.includes(':')) {
     const mayBeTime =
-      CLOCK_TIME.test(locator.text) && (startsSentence || hasPeriod);
+      CLOCK_TIME.test(locator.text) &&
+      (hasPeriod || locator.text.includes(':0'));
     return isCited || !mayBeTime;
   }
   if (hasPeriod || locator.hasVerseWord || locator.isQuantity) {

@@ -4,18 +4,27 @@ function joinAlternatives(words) {
   return `(?:${words.trim().split(/\s+/).join('|').replaceAll('_', ' ')})`;
 }
 
-/** Follows a number that counts something: "Mark 5 minutes". */
-export const COUNTED_NOUN = joinAlternatives(`
+/** Makes the number before it a measure: "read Romans 5 minutes a day". */
+export const UNIT = joinAlternatives(`
   seconds? minutes? mins? hours? hrs? days? nights? weeks? weekends months?
-  years? times things? ways? options? choices? questions? reasons? steps?
-  chances? texts messages calls letters notes words sentences lines pages
-  people persons friends children kids sons daughters men women dollars pounds
-  euros bucks percent per_cent miles points compliments gifts ideas examples
-  tasks items dates evenings mornings breaths more other others different
-  separate whole full extra quiet small simple short deep good honest
-  out_of of_(?:them|us|your|these|those|his|her) at_a_time
+  years? times pages dollars pounds euros bucks percent per_cent miles at_a_time
   (?:verses?|chapters?)(?!_[0-9]|_(?:one|two|three|four|five|six|seven|eight|nine|ten|eleven|twe|thir|for|fif))
-  passages
+`);
+
+/** May make the number before it a count: "show James 2 options". */
+export const COUNTED_NOUN = joinAlternatives(`
+  things? ways? options? choices? questions? reasons? steps? chances? texts
+  messages calls letters notes words sentences lines passages people persons
+  friends children kids sons daughters men women points compliments gifts ideas
+  examples tasks items dates evenings mornings breaths more other others
+  different separate whole full extra quiet small simple short deep good honest
+  out_of of_(?:them|us|your|these|those|his|her)
+`);
+
+/** Book names that a member's friend or child may have. */
+export const FIRST_NAME_BOOK = joinAlternatives(`
+  mark john james ruth luke daniel dan matthew matt joshua josh joel esther jude
+  titus micah amos ezra jonah isaiah jeremiah phil
 `);
 
 export const CLOCK_SUFFIX = joinAlternatives(`[ap]\\.?m o['’]clock`);
@@ -95,16 +104,17 @@ export const SCRIPTURE_SPEAKER = joinAlternatives(`
 
 /** Introduces the member's own words, or words that they might use. */
 export const PERSONAL_SPEECH_CUE = joinAlternatives(`
-  you(?:['’]ve|['’]d|_[a-z]+){0,3}?_(?:say|said|wrote|write|mention(?:ed)?|ask(?:ed)?|tell|told|call(?:ed)?|describe(?:d)?|shared|put_it|pray|answer|reply|add|admit|try|begin|start|open|used)
+  you(?:['’]ve|['’]d|_[a-z]+){0,3}?_(?:say|said|wrote|write|mention(?:ed)?|ask(?:ed)?|tell|told|call(?:ed)?|describe(?:d)?|shared|put_it|pray|answer|reply|add|admit|text|offer|respond|whisper|try|begin|start|open|used)
   (?:try|practi[cs]e|by|of|than|from|without|before|simply|just|means?|keep|stop|avoid|consider|with|like)_(?:saying|asking|telling|praying|writing|thinking|admitting)
   (?:tell|ask|text|remind|say_to)(?:ing)?_(?:him|her|them|yourself|god|someone|your_[a-z]+)
   (?<=^|[,;:]_|\\b(?:and|or|then|to|just|simply|perhaps|maybe|can|could|might|may|we|people)_)(?:say|ask|try|swap|replace|admit)
   you(?:_[a-z]+){0,2}_(?:think|feel|felt|believe)(?:_like|_that)?(?=[,:]?$)
   (?:a|this)_(?:[a-z]+_)?(?:prayer|question|apology|opener)(?:_[a-z]+){0,4}(?=:$)
   (?:option|opener|start|example)_is(?=[,:]?$) (?:often|sometimes)_called(?=$)
+  (?:how|what)_about(?=,?$) as_(?:simple|small|short|little)_as looks?_like
   sounds?_like (?:might|could)_be(?=[,:]?$)
   (?:if|when)_(?:she|they)_(?:says?|said) if_he_says
-  something_(?:like|as_simple_as) (?:start|begin|open)_with instead_of
+  something_like (?:start|begin|open)_with instead_of
   rather_than (?:thoughts?|feelings?|lie|voice|label|excuse|habit)(?:_(?:that|of|like|says))*(?=[,:]?_?$)
   (?:your|a_simple|a_short|own)_(?:prayer|words|question|sentence)
   (?:prayer|question|sentence|apology|phrase)_(?:like|such_as)
