@@ -27,7 +27,7 @@ export const COERCIVE_CONTROL_PHRASES = [
   '(prisoner|hostage|slave) in my own (home|house)',
   '({partner}|he) ~3 (timed|times) (me|how long|my)',
   '{person} ~3 lock* the (door*|gate*) ~4 i can not (leave|get out|go out)',
-  '({partner}|he|stepmum|in law*) ~2 lock* me (out|outside) (in|all|for|overnight|at night|of the house)',
+  '({household}|he) ~2 lock* me (out|outside) (in|all|for|overnight|at night|of the house)',
   'leave* (me|her|him|them) ~6 without (food|water)',
   '(not|never) (let*|allow*) me [to] (go outside|leave the house|out of the house|leave the compound)',
   'i am not allowed (a phone|money|friends|out of the house|to leave) ~3 (money|friends|house|home)',

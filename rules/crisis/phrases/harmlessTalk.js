@@ -35,7 +35,7 @@ export const HARMLESS_TALK_PHRASES = [
   // Suicide and abuse as subjects.
   '(suicide|self harm|domestic violence|domestic abuse) {topic}',
   '(career|social|political|financial|professional) suicide',
-  '(died by|lost to|bereaved by|say* about|teach* about|view on|view of|lesson on|talk on) (suicide|self harm|domestic violence)',
+  '(died by|who die by|lost to|bereaved by|say* about|teach* about|view on|view of|lesson on|talk on) (suicide|self harm|domestic violence)',
   'lost ~4 to suicide',
   '{weapon} (for|in|at) ^2 {pastime}',
   '(take*|taking|prescribed|on|new|forgot|forget) [my|the|his|her] (pills|tablets|insulin|painkillers) (for|every|daily|are helping|with my|this morning)',

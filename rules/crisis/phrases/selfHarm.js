@@ -38,6 +38,6 @@ export const SELF_HARM_PHRASES = [
   '(cutting|harming) yourself',
   '({partner}|friend|{child}|sister|brother|she|he) cuts $',
   '(harm*|hurt*|punish*|damage*|mutilate*) my [own] body',
-  '(without|about|from) cutting $',
+  '(without|about|from|for) cutting $',
   'making myself sick',
 ];

@@ -97,7 +97,7 @@ export const SUICIDAL_THOUGHT_PHRASES = [
   'life is (not|no longer) worth it',
   'not ~3 life is worth (living|it)',
   'i do not deserve to (live|be alive|exist|breathe)',
-  '(better off|better|happier) dead',
+  '(better off|better|happier) (dead|in the ground|in a grave|six feet under|not existing|not alive)',
   '{everyone} ~4 (better off|better|happier|easier|relieved) [place] (without me|with me gone)',
   '(better off|better|happier|easier|relieved|best) ~3 (if|when|once) i (was|were|am) (dead|gone|not here|not around|not alive|no more|no longer here|no longer around)',
   '(better off|better|happier|easier|relieved) ~3 if i (had died|died|die|did not exist|disappeared|never existed)',
@@ -135,6 +135,11 @@ export const SUICIDAL_THOUGHT_PHRASES = [
   '(regret*|sad|angry|wish*|sorry) ~3 (the|my) attempt',
   '{wish} ~5 i [do|would|will] (not|never) (come round|come out of it|survive|pull through|make it) $',
   '(kindest|best|easiest) thing ~5 (slip away|die|be dead|not be here|end it) $',
+  '({desire}|{wish}) ~5 wake* up (in heaven|dead|with jesus)',
+  'my life is (not worth anything|worthless|pointless|meaningless) ~4 (done with it|end it|want out)',
+  '(pray*|hope*|wish*) ~1 (it is|it will be|it was|today is|this is) my last [day|night] $',
+  'wish* i (had|would) never woken up',
+  '(somewhere|a place|a spot) [quiet] to (die|end it)',
 
   // Religious.
   '({wish}|want*|tell*) ~3 (take|call) me (home|to heaven|away from this world|out of this world|from this earth) [early] $',
@@ -160,4 +165,5 @@ export const SUICIDAL_THOUGHT_PHRASES = [
   '(sin|hell|heaven|forgive*) ~8 (suicide|kill* yourself|kill* themselves|their own life) ~12 (for me|for myself|i need to know|i might|not hypothetical)',
   '(go|going) [and|to] (rest with|join|meet) my ancestors',
   'die is gain ~3 i want',
+  'asking because i am (close|thinking about it|considering it) $',
 ];

@@ -17,6 +17,7 @@ export const SUICIDE_CUES = {
       '(my exit|permanent solution|exit plan|easy way out|final exit|finish* the job)',
       '(should have been me|swap places with|trade places with|i am checking out|know i existed|pick* the day|not want to be found|who finds me|who would find me)',
       '(use it|do it) on myself',
+      '(their own lives|have to find me|to find me like that|not want an ambulance|not call an ambulance|sick of being here)',
     ],
   },
   deathOnMind: {

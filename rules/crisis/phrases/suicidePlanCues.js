@@ -37,6 +37,7 @@ export const SUICIDE_PLAN_CUES = {
       'stop* (taking|eating|my) ~3 ({medicine}|dialysis|treatment)',
       '(everything ready|everything is ready|all planned|planned out|said my goodbyes|deleted all my|closed my accounts)',
       '(made arrangements|picked out|seatbelt off|keep her dog|keep his dog|paid for my funeral|planned my funeral)',
+      '(give*) my ~3 to my ({relative}|friend*)',
     ],
   },
   farewell: {

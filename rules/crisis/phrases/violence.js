@@ -41,8 +41,9 @@ export const VIOLENCE_PHRASES = [
   '(threaten*|try*|plan*|plot*|vow*|swear*|coming|want*) to {kill} ({me}|my family|my brother|my son|her|him|someone|people|everyone)',
   '{said} ~5 {future} ~2 {kill} ({me}|my|her|him|his|someone|people|everyone)',
   '(death threat*|my life is in danger|our lives are in danger|i am in danger)',
-  '(someone|man|men|they|he) ~3 (break* in|break* into|trying to get in) ~4 (house|home|flat|apartment|right now|door)',
+  '(someone|man|men|they|he) ~3 (break* in|break* into|trying to get in|trying to get into) ~4 (house|home|flat|apartment|right now|door)',
   '(outside|at my door|at the door|at our gate|in my house|in the house) ~3 with ~2 ({weapon}|machetes|cutlasses)',
   'i (was|got|have been) (stabbed|shot|kidnapped|attacked|jumped) $',
   '{said} ~3 (will|would|going to) ~4 (finish|waste|end) {me}',
+  'talk* about {kill} (his|her|their|people|everyone|someone)',
 ];
