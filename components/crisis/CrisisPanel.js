@@ -18,25 +18,15 @@ import {PanelContent} from './PanelContent.js';
 // The backdrop only extends the panel behind the status bar and across a tablet.
 const BACKDROP_PROPS = {'aria-hidden': true, disabled: true};
 
-/** `kind` is the detected kind of crisis, or null if the member opened the panel. */
-export function CrisisPanel({kind, onClose}) {
+function PanelLayout({kind, onClose, onLeaveQuickly}) {
   const styles = useStyles();
-  const {colors} = useTheme();
   const [country, setCountry] = useState(useHomeCountry());
   const [isChoosingCountry, setIsChoosingCountry] = useState(false);
   const {items, emergencyNumber} = useHelpLines(country);
   const dialer = useDialer(useServices().dialer);
-  const leaveQuickly = useQuickExit(onClose);
 
   return (
-    <SheetFrame
-      isUrgent
-      containerStyle={styles.panel}
-      overlayColor={colors.card}
-      defaultOverlayOpacity={1}
-      backdropProps={BACKDROP_PROPS}
-      onClose={onClose}
-      testID="crisisPanel">
+    <>
       <Row justify="space-between" style={styles.header}>
         <IconButton
           icon="close"
@@ -47,11 +37,10 @@ export function CrisisPanel({kind, onClose}) {
         <Chip
           icon="logout"
           label={getText('crisis.leaveQuickly')}
-          onPress={leaveQuickly}
+          onPress={onLeaveQuickly}
           testID="crisisPanel.leaveQuickly"
         />
       </Row>
-
       <PanelContent
         kind={kind}
         country={country}
@@ -68,6 +57,32 @@ export function CrisisPanel({kind, onClose}) {
           value={country}
           onSelect={setCountry}
           onClose={() => setIsChoosingCountry(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** `kind` is the detected kind of crisis, or null if the member opened the panel. */
+export function CrisisPanel({kind, onClose}) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const {isLeaving, leaveQuickly} = useQuickExit(onClose);
+
+  return (
+    <SheetFrame
+      isUrgent
+      containerStyle={styles.panel}
+      overlayColor={colors.card}
+      defaultOverlayOpacity={1}
+      backdropProps={BACKDROP_PROPS}
+      onClose={onClose}
+      testID="crisisPanel">
+      {!isLeaving && (
+        <PanelLayout
+          kind={kind}
+          onClose={onClose}
+          onLeaveQuickly={leaveQuickly}
         />
       )}
     </SheetFrame>
