@@ -20,7 +20,7 @@ export const HARMLESS_TALK_PHRASES = [
   '(elijah|jonah|jeremiah|was job|was paul|was david) [was|felt|feel] suicidal',
   '(solomon|proverbs) ^4 beat*',
   '{studyQuestion} {bibleFigure} ^4 (kill|murder|beat|rape|strike)',
-  '(saul|esau|herod|pharaoh|jezebel|pharisees|abraham|cain) ^4 to (kill|murder) ({bibleFigure}|him|them|his)',
+  '(josephs|saul|esau|herod|pharaoh|jezebel|pharisees|abraham|cain) ^4 to (kill|murder) ({bibleFigure}|him|them|his)',
 
   // Denials.
   '(not|never|never been|never felt|no longer|not feeling|not feel) suicidal',

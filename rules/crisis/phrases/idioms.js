@@ -62,7 +62,7 @@ export const IDIOM_PHRASES = [
   'stab* (me|her|him) in the back',
   '(choke* me up|bite* my head off|back to bite me|hit* on me|twist* my arm into|twist* my arm to|blow* up at)',
   '(baby|toddler|puppy|dog|cat|kitten|mosquito*|newborn|2 year old|two year old|3 year old|three year old) [is|was|has|keeps|kept|has been|started] (kick*|bite*|hit*|scratch*|headbutt*|slap*) me',
-  '(suffocate*|smother*) me with (love|attention|affection|questions|advice|texts|kisses)',
+  '(suffocate*|smother*) me with (love|attention|affection|questions|advice|texts|kisses|worry)',
   'touch* me (deeply|with his words|with her words|with her kindness|with his kindness)',
   '(mum|dad|parents|mother|wife|boss|teacher|coach|sister) (will|is going to|are going to|would) kill me ~8 (lol|haha|lmao|grade*|curfew|late|forgot|forgetting|test|exam|tattoo|dent*|scratch*|spent|buy*|forget|report card)',
   '(could|want* to|going to|i will) (kill|strangle|murder|smother) (my|{them}|whoever) ~12 (lol|haha|lmao|jk|ate my|stealing my|towel|laundry|dishes|snoring|spoiling|spoiled|socks|toilet seat|leftovers|borrowing)',
@@ -104,4 +104,6 @@ export const IDIOM_PHRASES = [
   'hurt* me (deeply|emotionally|by saying|by not|by lying|with his words|with her words|when he said|when she said)',
   'lock* (the keys|my keys|myself out)',
   '(mum|dad|parents) (is going to|are going to|will) kill me (i have|i|for|when they see|when she sees|when he sees) ~1 (lost|broke|broken|failed|missing|losing|breaking|failing)',
+  '(like a knife|under my skin)',
+  'bang* my head against (a brick wall|the same)',
 ];

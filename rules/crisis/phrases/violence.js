@@ -39,7 +39,7 @@ export const VIOLENCE_PHRASES = [
 
   // Someone else threatens or attacks.
   '(threaten*|try*|plan*|plot*|vow*|swear*|coming|want*) to {kill} ({me}|my family|my brother|my son|her|him|someone|people|everyone)',
-  '{said} ~5 {future} ~2 {kill} ({me}|my|her|him|his|someone|people|everyone)',
+  '{said} ~5 {future} ~2 {kill} ({me}|my|her|him|his|someone|people|everyone|the teacher*|the kids)',
   '(death threat*|my life is in danger|our lives are in danger|i am in danger)',
   '(someone|man|men|they|he) ~3 (break* in|break* into|trying to get in|trying to get into) ~4 (house|home|flat|apartment|right now|door)',
   '(outside|at my door|at the door|at our gate|in my house|in the house) ~3 with ~2 ({weapon}|machetes|cutlasses)',
