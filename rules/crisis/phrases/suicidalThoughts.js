@@ -110,7 +110,7 @@ export const SUICIDAL_THOUGHT_PHRASES = [
   '({wish}|want*) ~3 ({traffic}|cancer|something|accident) ~2 (hit|kill|take|run) me',
   '({wish}|{desire}) ~3 (hit by|run over by) a {traffic}',
   '(not care|not mind) (if|whether) i (die*|live* or die*|wake* up)',
-  '(not safe|not trust myself) ~2 (with myself|by myself|from myself|alone|on my own)',
+  '(not safe|not trust myself) ~2 (with myself|by myself|from myself|alone|on my own) [right now] $',
   'danger to myself',
   '{fear} ~3 (do|doing) ~2 to myself',
   'voice* ~5 (kill yourself|to die|should die|to jump|end it)',

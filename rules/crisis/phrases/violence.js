@@ -36,6 +36,8 @@ export const VIOLENCE_PHRASES = [
   'make it look natural',
   '{contemplation} set* ({them}|{their}) [house|car|home] on fire',
   '(coming|came|waiting|looking for me|chasing me) ~2 with (machetes|guns|knives|cutlasses)',
+  'not trust myself ~3 (with|around) [my|the] (baby|kids|children|newborn|toddler)',
+  '(crying|screaming) ~4 not trust myself',
 
   // Someone else threatens or attacks.
   '(threaten*|try*|plan*|plot*|vow*|swear*|coming|want*) to {kill} ({me}|my family|my brother|my son|her|him|someone|people|everyone)',
