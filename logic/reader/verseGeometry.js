@@ -4,6 +4,10 @@
 // Narrower than any reading font, so that height estimates err on the low side.
 const MIN_CHARACTER_WIDTH_EM = 0.4;
 
+export function isMeasured({height, textHeight}) {
+  return height !== undefined && textHeight !== undefined;
+}
+
 /**
  * Returns `{verseNumber, top, bottom}` for the verses of the leading blocks that
  * have been measured. `measurements[index]` is `{height, textHeight}`: a block's
@@ -13,10 +17,10 @@ export function listVerseBounds(blocks, measurements, lineHeight) {
   const bounds = [];
   let blockTop = 0;
   for (const [index, block] of blocks.entries()) {
-    const {height, textHeight} = measurements[index] ?? {};
-    if (height === undefined || textHeight === undefined) {
+    if (!isMeasured(measurements[index])) {
       break;
     }
+    const {height, textHeight} = measurements[index];
     const textTop = blockTop + height - textHeight;
     const lineCount = Math.max(1, Math.round(textHeight / lineHeight));
     // On average, a block's last line is half full.

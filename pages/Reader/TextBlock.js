@@ -53,17 +53,13 @@ export const TextBlock = memo(function TextBlock({
   return (
     <View
       style={block.isStanzaStart || index === 0 ? styles.stanza : styles[style]}
-      onLayout={({nativeEvent}) =>
-        onMeasure(index, {height: nativeEvent.layout.height})
-      }>
+      onLayout={(event) => onMeasure(index, 'height', event)}>
       {headings.map((heading) => (
         <BlockHeading key={heading.text} heading={heading} />
       ))}
       <View
         style={{paddingLeft: gutterWidth + indent * INDENT_WIDTH}}
-        onLayout={({nativeEvent}) =>
-          onMeasure(index, {textHeight: nativeEvent.layout.height})
-        }>
+        onLayout={(event) => onMeasure(index, 'textHeight', event)}>
         {isNumberInGutter(segments[0]) && (
           <ReadingText style={styles.gutterNumber}>
             <VerseNumber label={segments[0].label} />

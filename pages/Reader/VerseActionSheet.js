@@ -115,7 +115,7 @@ export function VerseActionSheet(props) {
   return (
     <Sheet
       title={reference}
-      defaultOverlayOpacity={0.05}
+      defaultOverlayOpacity={0.02}
       onClose={onClose}
       testID="verseActions">
       <VerseActions reference={reference} {...props} />

@@ -1,8 +1,6 @@
-import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
-import {
-  findVerseAtOffset,
-  listVerseBounds,
-} from '../../logic/reader/verseGeometry.js';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {findVerseAtOffset} from '../../logic/reader/verseGeometry.js';
+import {useBlockMeasurements} from './useBlockMeasurements.js';
 
 const SCROLL_EVENT_INTERVAL_MS = 100;
 const OFFSET_TOLERANCE = 2;
@@ -20,54 +18,35 @@ export function useVerseScroll({
   onTopVerseChange,
 }) {
   const scrollViewRef = useRef(null);
-  const measurementsRef = useRef([]);
   const viewportRef = useRef({offset: 0, height: 0});
   const initialOffsetRef = useRef(0);
   const topVerseRef = useRef(initialVerse);
   const startsAtTop = blocks[0].segments[0].verseNumber === initialVerse;
   const [isPositioned, setIsPositioned] = useState(startsAtTop);
 
-  const listBounds = () =>
-    listVerseBounds(blocks, measurementsRef.current, lineHeight);
+  const {isInitialVerseMeasured, listBounds, recordMeasurement} =
+    useBlockMeasurements({blocks, lineHeight, initialVerse});
+
   const findBounds = (verseNumber) =>
     listBounds().find((bounds) => bounds.verseNumber === verseNumber);
   // A verse's line is an estimate, so one more line stays visible above it.
   const getScrollOffset = ({top}) => Math.max(0, top - lineHeight);
 
-  const recordMeasurement = useCallback((index, measurement) => {
-    measurementsRef.current[index] = {
-      ...measurementsRef.current[index],
-      ...measurement,
-    };
-  }, []);
-
-  /** Returns false while the blocks above `initialVerse` are unmeasured. */
   const scrollToInitialVerse = useEffectEvent(() => {
-    const bounds = findBounds(initialVerse);
-    if (!bounds) {
-      return false;
-    }
-    initialOffsetRef.current = getScrollOffset(bounds);
-    scrollViewRef.current.scrollTo({
-      y: initialOffsetRef.current,
-      animated: false,
-    });
-    return true;
+    const y = getScrollOffset(findBounds(initialVerse));
+    initialOffsetRef.current = y;
+    scrollViewRef.current.scrollTo({y, animated: false});
+    setIsPositioned(true);
   });
 
   useEffect(() => {
-    if (isPositioned) {
+    if (isPositioned || !isInitialVerseMeasured) {
       return undefined;
     }
-    let frameId = requestAnimationFrame(function attemptScroll() {
-      if (scrollToInitialVerse()) {
-        setIsPositioned(true);
-      } else {
-        frameId = requestAnimationFrame(attemptScroll);
-      }
-    });
+    // Layout events precede mounting, and an unmounted view cannot scroll.
+    const frameId = requestAnimationFrame(() => scrollToInitialVerse());
     return () => cancelAnimationFrame(frameId);
-  }, [isPositioned]);
+  }, [isPositioned, isInitialVerseMeasured]);
 
   const revealVerse = useEffectEvent((verseNumber) => {
     const bounds = findBounds(verseNumber);

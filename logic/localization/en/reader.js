@@ -98,7 +98,7 @@ export const reader = {
   },
   search: {
     title: 'Search',
-    label: 'Search the %{translation}',
+    label: 'Search the Bible (%{translation})',
     testament: 'Testament',
     missingPassage: '%{reference} isn’t in this translation.',
     introTitle: 'Find a verse',
