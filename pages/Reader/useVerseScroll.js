@@ -86,6 +86,10 @@ export function useVerseScroll({
   }
 
   function handleScroll({nativeEvent}) {
+    // A throttled event can arrive after another chapter has replaced this one.
+    if (!scrollViewRef.current) {
+      return;
+    }
     viewportRef.current.offset = nativeEvent.contentOffset.y;
     const topVerse = findTopVerse(nativeEvent);
     if (topVerse !== topVerseRef.current) {

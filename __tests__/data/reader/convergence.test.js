@@ -13,6 +13,7 @@ const SEED = 412;
 const RUN_COUNT = 12;
 const DEVICE_COUNT = 3;
 const STEP_INTERVAL_MS = 60000;
+const DEVICE_CLOCK_LAG_MS = 3600000;
 const LOCATIONS = [
   {book: 'John', chapter: 3, verse: 16},
   {book: 'John', chapter: 3, verse: 17},
@@ -66,6 +67,7 @@ const stepArbitrary = fc.record({
 let server;
 before(async () => {
   server = await startTestServer();
+  server.clock.advance(DEVICE_CLOCK_LAG_MS);
 });
 after(() => server.close());
 
@@ -103,7 +105,9 @@ async function listServerAnnotations(member) {
 async function runSteps(steps, devices, member) {
   for (const step of steps) {
     server.clock.advance(STEP_INTERVAL_MS);
-    devices.forEach(({services}) => services.clock.setTime(server.clock.now()));
+    devices.forEach(({services}) =>
+      services.clock.setTime(services.clock.now() + STEP_INTERVAL_MS),
+    );
     const device = devices[step.deviceIndex];
     device.proxy.setMode(step.networkMode);
     await STEP_HANDLERS[step.type](device, step, member);
