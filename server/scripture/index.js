@@ -2,10 +2,7 @@ import {createCitationChecker} from './citations/index.js';
 import {loadBundledTranslations} from './loadBundledTranslations.js';
 import {createLookupRoutes} from './lookupRoutes.js';
 import {createReadingRoutes} from './readingRoutes.js';
-import {
-  searchExactPhrase,
-  searchTranslation,
-} from './search/searchTranslation.js';
+import {searchTranslation} from './search/searchTranslation.js';
 import {createTranslationStore} from './translationStore.js';
 import {parseTypedReference} from './typedReference.js';
 
@@ -32,23 +29,6 @@ export function createScriptureFeature(context) {
       : [];
   }
 
-  /**
-   * Returns `[{translation, book, chapter, verse, text}]`, up to `limit` per
-   * translation, for verses that have the array `words` consecutively.
-   */
-  async function findVersesByPhrase(
-    words,
-    {limit = DEFAULT_RESULT_LIMIT} = {},
-  ) {
-    const translations = await store.loadAllTranslations();
-    const versesByTranslation = await Promise.all(
-      translations.map((translation) =>
-        searchExactPhrase(translation, words.join(' '), limit),
-      ),
-    );
-    return versesByTranslation.flat();
-  }
-
   return {
     // The search route must precede the book route, whose `:book` also matches "search".
     routes: [...createLookupRoutes(store), ...createReadingRoutes(store)],
@@ -59,7 +39,6 @@ export function createScriptureFeature(context) {
     getPassage,
     parseTypedReference,
     searchVerses,
-    findVersesByPhrase,
     checkCitations: createCitationChecker(store),
   };
 }
