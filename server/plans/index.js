@@ -6,11 +6,15 @@ import {listEnrollments} from './enrollmentRecords.js';
 import {createEnrollmentRoutes} from './enrollmentRoutes.js';
 import {listJournalEntries} from './journal.js';
 import {createJournalRoutes} from './journalRoutes.js';
+import {createLessonEditing} from './lessonEditing.js';
+import {createPlanEditing} from './planEditing.js';
 
 export function createPlansFeature(context) {
   const {db} = context;
 
   return {
+    ...createPlanEditing(context),
+    ...createLessonEditing(context),
     routes: [
       ...createCatalogueRoutes(context),
       ...createEnrollmentRoutes(context),

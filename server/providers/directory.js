@@ -103,6 +103,7 @@ export function createProviderDirectory({db, clock}) {
     listProviders,
     listStaleProviders,
     findProvider,
+    parseProvider,
     saveProvider,
     removeProvider,
   };

@@ -1,3 +1,4 @@
+import {importProviders} from './bulkImport.js';
 import {loadProviders} from './content.js';
 import {createProviderDirectory} from './directory.js';
 import {createProviderRoutes} from './routes.js';
@@ -6,6 +7,8 @@ export function createProvidersFeature(context) {
   const directory = createProviderDirectory(context);
   return {
     ...directory,
+    importProviders: (getChangedRows) =>
+      importProviders(context.db, getChangedRows),
     routes: createProviderRoutes(directory),
     loadContent: () => loadProviders(context.db),
   };
