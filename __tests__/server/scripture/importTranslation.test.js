@@ -118,6 +118,16 @@ describe('after an import by another process', () => {
   });
 });
 
+test('the citation check accepts the words of an imported translation', async () => {
+  const words = 'Lanterns of kindness shine along every harbour wall';
+  const checkQuotation = () =>
+    server.features.scripture.checkCitations(`Jude 1:2 says, “${words}”.`);
+  assert.equal((await checkQuotation()).unverified, true);
+  await runImport('QUO', {'jude.usfm': createUsfm('JUD', [2], words)});
+  const {unverified, citations} = await checkQuotation();
+  assert.deepEqual([unverified, citations], [false, ['Jude 1:2']]);
+});
+
 test('--replace changes the text that a running server has cached', async () => {
   await runImport('NEW', {'jude.usfm': createUsfm('JUD', [1], 'First')});
   await member.get('/scripture/NEW/Jude/1');

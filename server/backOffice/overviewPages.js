@@ -1,0 +1,35 @@
+import {Router} from 'express';
+import {parseId} from './web/forms.js';
+import {paginateItems} from './web/pagination.js';
+import {redirectWithNotice, renderPage} from './web/rendering.js';
+
+const SHOWN_STALE_PROVIDER_COUNT = 8;
+
+export function createOverviewPages({plans, trivia, providers, companion}) {
+  const router = Router();
+
+  router.get('/', async (request, response) => {
+    const allPlans = await plans.listAllPlans();
+    const allProviders = await providers.listProviders();
+    const staleProviders = await providers.listStaleProviders();
+    const countPlans = (status) =>
+      allPlans.filter((plan) => plan.status === status).length;
+    renderPage(response, 'overview', {
+      publishedCount: countPlans('published'),
+      draftCount: countPlans('draft'),
+      questionCount: await trivia.countQuestions({search: ''}),
+      providerCount: allProviders.length,
+      countryCount: new Set(allProviders.map(({country}) => country)).size,
+      staleCount: staleProviders.length,
+      staleProviders: staleProviders.slice(0, SHOWN_STALE_PROVIDER_COUNT),
+      page: paginateItems(request, await companion.listReportedReplies()),
+    });
+  });
+
+  router.post('/reports/:id/dismiss', async (request, response) => {
+    await companion.dismissReport(parseId(request.params.id));
+    await redirectWithNotice(response, '/admin', 'The report is closed.');
+  });
+
+  return router;
+}
