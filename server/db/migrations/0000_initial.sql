@@ -63,6 +63,27 @@ CREATE TABLE "annotations" (
 	CONSTRAINT "annotations_user_id_kind_book_chapter_verse_pk" PRIMARY KEY("user_id","kind","book","chapter","verse")
 );
 --> statement-breakpoint
+CREATE TABLE "editor_sessions" (
+	"sid" text PRIMARY KEY NOT NULL,
+	"sess" json NOT NULL,
+	"expire" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "editors" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "editors_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "pending_imports" (
+	"editor_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"upload" json NOT NULL,
+	CONSTRAINT "pending_imports_editor_id_kind_pk" PRIMARY KEY("editor_id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "circle_alerts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"link_id" uuid NOT NULL,
@@ -292,6 +313,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "annotation_counters" ADD CONSTRAINT "annotation_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "annotation_edits" ADD CONSTRAINT "annotation_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "annotations" ADD CONSTRAINT "annotations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_imports" ADD CONSTRAINT "pending_imports_editor_id_editors_id_fk" FOREIGN KEY ("editor_id") REFERENCES "public"."editors"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "circle_alerts" ADD CONSTRAINT "circle_alerts_link_id_circle_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."circle_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "circle_alerts" ADD CONSTRAINT "circle_alerts_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "circle_alerts" ADD CONSTRAINT "circle_alerts_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -321,6 +343,7 @@ ALTER TABLE "trivia_latest_answers" ADD CONSTRAINT "trivia_latest_answers_questi
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_confirmed_phone_unique" ON "users" USING btree ("phone") WHERE phone_confirmed;--> statement-breakpoint
 CREATE UNIQUE INDEX "annotations_changes_index" ON "annotations" USING btree ("user_id","kind","change_number");--> statement-breakpoint
+CREATE INDEX "editor_sessions_expire_index" ON "editor_sessions" USING btree ("expire");--> statement-breakpoint
 CREATE INDEX "circle_alerts_link_index" ON "circle_alerts" USING btree ("link_id","from_user_id","created_at");--> statement-breakpoint
 CREATE INDEX "circle_alerts_sender_index" ON "circle_alerts" USING btree ("from_user_id");--> statement-breakpoint
 CREATE INDEX "circle_alerts_recipient_index" ON "circle_alerts" USING btree ("to_user_id");--> statement-breakpoint
