@@ -1,3 +1,4 @@
+import {createObservable} from '../observable.js';
 import {ignoreCacheWriteError} from '../store/errors.js';
 
 const OFFSET_KEY = 'clockOffsetMs';
@@ -7,15 +8,20 @@ const OFFSET_TOLERANCE_MS = 2000;
 
 /** The device clock, corrected by its last known offset from the server's. */
 export async function loadServerClock({deviceClock, namespace}) {
-  let offsetMs = (await namespace.read(OFFSET_KEY)) ?? 0;
+  const offsetMs = createObservable((await namespace.read(OFFSET_KEY)) ?? 0);
 
   return {
-    now: () => deviceClock.now() + offsetMs,
+    now: () => deviceClock.now() + offsetMs.getValue(),
+    subscribeToCorrections: offsetMs.subscribe,
     recordServerTime(serverTime) {
       const measuredOffsetMs = serverTime - deviceClock.now();
-      if (Math.abs(measuredOffsetMs - offsetMs) > OFFSET_TOLERANCE_MS) {
-        offsetMs = measuredOffsetMs;
-        namespace.write(OFFSET_KEY, offsetMs).catch(ignoreCacheWriteError);
+      if (
+        Math.abs(measuredOffsetMs - offsetMs.getValue()) > OFFSET_TOLERANCE_MS
+      ) {
+        offsetMs.setValue(measuredOffsetMs);
+        namespace
+          .write(OFFSET_KEY, measuredOffsetMs)
+          .catch(ignoreCacheWriteError);
       }
     },
   };

@@ -10,6 +10,10 @@ export function useNow() {
   const [now, setNow] = useState(serverClock.now);
 
   useResumeEffect(() => setNow(serverClock.now()));
+  useEffect(
+    () => serverClock.subscribeToCorrections(() => setNow(serverClock.now())),
+    [serverClock],
+  );
   useEffect(() => {
     const timer = setTimeout(
       () => setNow(serverClock.now()),
