@@ -2,6 +2,7 @@ import {expect, test} from './support/fixtures.js';
 import {createGameDriver} from './support/gameDriver.js';
 
 const FIVE_CORRECT = Array(5).fill(true);
+const PIN = '2580';
 
 test('five correct swipes in a row in Classic score 55 XP', async ({
   phone: {page},
@@ -181,4 +182,28 @@ test('a game started offline says so, and is dealt on reconnection', async ({
   await phone.setOffline(false);
 
   await expect(page.getByTestId('game.progress')).toHaveText('1 / 20');
+});
+
+test('the crisis panel’s quick exit leaves a game at once and keeps its XP', async ({
+  phone,
+  member,
+}) => {
+  const {page} = phone;
+  const game = createGameDriver(page);
+  await page.getByTestId('home.settings').click();
+  await page.getByTestId('settings.pin').click();
+  for (const digit of PIN + PIN) {
+    await page.getByTestId(`appPin.newPin.${digit}`).click();
+  }
+  await page.getByTestId('settings.back').click();
+  await game.startGame();
+  await game.answerByButton([true]);
+  await phone.moveToBackground();
+  await phone.moveToForeground();
+
+  await page.getByTestId('appLock.help').click();
+  await page.getByRole('button', {name: 'Leave quickly'}).click();
+
+  await expect(page.getByTestId('game')).toHaveCount(0);
+  await expect.poll(async () => (await member.get('/stats')).body.xp).toBe(10);
 });

@@ -1,6 +1,7 @@
 import {playGame} from '../__tests__/support/games.js';
 import {expect, test} from './support/fixtures.js';
 import {createGameDriver} from './support/gameDriver.js';
+import {openChapter, readStoredValue} from './support/reader.js';
 
 const GAME_SESSIONS_URL = '**/game-sessions';
 
@@ -85,4 +86,44 @@ test('an unsent result survives a relaunch and keeps its own date', async ({
   await expect
     .poll(async () => (await member.get('/stats')).body.playedDates)
     .toEqual(['2027-03-01']);
+});
+
+test('a missed card opens its verse', async ({phone: {page}}) => {
+  const {statement, reference} = await playShortGame(page);
+  const [bookAndChapter] = reference.split(':');
+
+  await page
+    .getByTestId('gameResults.missedCard')
+    .filter({hasText: statement})
+    .getByRole('button', {name: `Read ${reference}`})
+    .click();
+
+  await expect(page.getByTestId('passage.title')).toContainText(bookAndChapter);
+});
+
+test('playing and opening a missed verse leave the reading position and plans untouched', async ({
+  phone: {page},
+  member,
+}) => {
+  const [plan] = (await member.get('/plans')).body.items;
+  await member.post('/enrollments', {planId: plan.id, pace: 'daily'});
+  await openChapter(page, 'Genesis', 50);
+  const readProgress = async () => ({
+    position: await readStoredValue(page, 'readingPosition'),
+    enrollments: (await member.get('/enrollments')).body.items,
+  });
+  await expect.poll(readProgress).toMatchObject({
+    position: {book: 'Genesis', chapter: 50},
+    enrollments: [{planId: plan.id}],
+  });
+  const progressBefore = await readProgress();
+
+  await playShortGame(page);
+  await page.getByTestId('gameResults.reference').click();
+  await page.getByTestId('passage.text').waitFor();
+  await page.getByTestId('passage.back').click();
+  await page.getByTestId('gameResults.done').click();
+  await expect.poll(async () => (await member.get('/stats')).body.xp).toBe(10);
+
+  expect(await readProgress()).toEqual(progressBefore);
 });

@@ -5,6 +5,8 @@ import {SPACING} from '../../styles/metrics.js';
 
 // Window height divided by the font scale, below which the statement is smaller.
 const COMPACT_HEIGHT = 720;
+// Makes the statement as large as body text at 200%, which leaves room for feedback.
+const MAX_FONT_SCALE = 1.65;
 
 export function CardFace({question, testID}) {
   const {height, fontScale} = useWindowDimensions();
@@ -16,6 +18,7 @@ export function CardFace({question, testID}) {
         <AppText
           variant={isCompact ? 'title' : 'display'}
           isHeading={false}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           align="center"
           testID={testID}>
           {question.statement}
@@ -33,5 +36,12 @@ export function CardFace({question, testID}) {
 
 const styles = StyleSheet.create({
   face: {flexGrow: 1, padding: SPACING.md},
-  statement: {flexGrow: 1, justifyContent: 'center', padding: SPACING.sm},
+  statement: {
+    alignSelf: 'center',
+    flexGrow: 1,
+    maxWidth: 420,
+    width: '100%',
+    justifyContent: 'center',
+    padding: SPACING.sm,
+  },
 });

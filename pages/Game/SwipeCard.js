@@ -1,14 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
-import {WovenMark} from '../../components/graphics/WovenMark.js';
+import Animated from 'react-native-reanimated';
 import {CORNER_RADIUS} from '../../styles/metrics.js';
 import {createThemedStyles} from '../../styles/theme.js';
 import {AnswerStamp} from './AnswerStamp.js';
+import {CardBack} from './CardBack.js';
 import {CardFace} from './CardFace.js';
 import {useCardMotion} from './useCardMotion.js';
-
-const REVEAL_TIMING = {duration: 180};
 
 /** `depth` is 0 for the top card, positive beneath it and negative once answered. */
 export function SwipeCard({question, depth, isActive, answer, onAnswer}) {
@@ -20,9 +18,6 @@ export function SwipeCard({question, depth, isActive, answer, onAnswer}) {
     onAnswer,
   });
   const isFaceUp = isActive || answer !== null;
-  const backStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isFaceUp ? 0 : 1, REVEAL_TIMING),
-  }));
 
   // Only the top card is in the layout flow, so its text sets the stack's height.
   return (
@@ -39,9 +34,7 @@ export function SwipeCard({question, depth, isActive, answer, onAnswer}) {
               testID={isActive ? 'game.statement' : undefined}
             />
           )}
-          <Animated.View style={[styles.back, backStyle]}>
-            <WovenMark width={120} />
-          </Animated.View>
+          <CardBack isVisible={!isFaceUp} />
           <AnswerStamp answer swipeProgress={swipeProgress} />
           <AnswerStamp answer={false} swipeProgress={swipeProgress} />
         </Animated.View>
@@ -60,13 +53,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     boxShadow: `0px 4px 10px ${colors.shadow}`,
     flexGrow: 1,
-  },
-  back: {
-    ...StyleSheet.absoluteFill,
-    alignItems: 'center',
-    backgroundColor: colors.track,
-    borderRadius: CORNER_RADIUS - 1,
-    justifyContent: 'center',
-    pointerEvents: 'none',
   },
 }));

@@ -87,14 +87,12 @@ function createNewYorkInstant(timestamp) {
 }
 
 test('games in any order, zone and daylight-saving period match the reference model', () => {
-  const history = fc
-    .constantFrom(...BOUNDARY_DATES)
-    .chain((date) =>
-      fc.record({
-        games: fc.array(createInstantArbitrary(date, -3, 3)),
-        now: createInstantArbitrary(date, 3, 4),
-      }),
-    );
+  const history = fc.constantFrom(...BOUNDARY_DATES).chain((date) =>
+    fc.record({
+      games: fc.array(createInstantArbitrary(date, -3, 3)),
+      now: createInstantArbitrary(date, 3, 4),
+    }),
+  );
 
   fc.assert(
     fc.property(history, ({games, now}) => {
