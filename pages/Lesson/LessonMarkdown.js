@@ -63,9 +63,10 @@ function createMarkdownStyles(colors, {fonts, textStyle}) {
     body: {
       ...textStyle,
       color: colors.text,
-      gap: SPACING.md,
+      gap: SPACING.lg,
       paddingVertical: SPACING.xs,
     },
+    paragraph: {},
     textgroup: textStyle,
     strong: {fontFamily: fonts.bold},
     em: {fontFamily: fonts.italic},

@@ -48,7 +48,7 @@ export const planFinder = {
   helpReminder:
     'A plan can’t take the place of someone who can help you stay safe.',
   continue: 'Continue',
-  resultsTitle: 'Plans for where you are',
+  resultsTitle: 'Plans for you',
   startOver: 'Answer again',
   reasons: {
     general: 'A good companion in any season.',
