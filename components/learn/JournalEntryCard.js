@@ -4,6 +4,7 @@ import {Card} from '../layout/Card.js';
 import {Column, Row} from '../layout/Flex.js';
 import {AppText} from '../text/AppText.js';
 import {ReadingText} from '../text/ReadingText.js';
+import {LessonMarkdown} from './LessonMarkdown.js';
 
 export function JournalEntryCard({entry, overline, testID, children}) {
   return (
@@ -25,19 +26,19 @@ export function JournalEntryCard({entry, overline, testID, children}) {
         </>
       )}
       {entry.practiceOutcome && (
-        <Row gap="sm">
-          <Icon name="directions-walk" size={20} color="teal" />
-          <Column gap="none" isFlexible>
-            <AppText variant="label" color="teal">
-              {getText('learn.journal.practice', {
-                outcome: getText(`learn.outcomes.${entry.practiceOutcome}`),
-              })}
-            </AppText>
-            <AppText variant="caption" color="muted">
-              {entry.practice}
-            </AppText>
-          </Column>
-        </Row>
+        <Column gap="none">
+          <Row gap="xs">
+            <Icon name="directions-walk" size={18} color="teal" />
+            <Column isFlexible>
+              <AppText variant="label" color="teal">
+                {getText('learn.journal.practice', {
+                  outcome: getText(`learn.outcomes.${entry.practiceOutcome}`),
+                })}
+              </AppText>
+            </Column>
+          </Row>
+          <LessonMarkdown isCaption markdown={entry.practice} />
+        </Column>
       )}
       {children}
     </Card>

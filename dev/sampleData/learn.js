@@ -1,5 +1,6 @@
-import moment from 'moment';
 import {startPlan} from '../../__tests__/support/plans.js';
+
+const DAY_MS = 86400000;
 
 // Each item of `days` is a completed day, with its journal entry if it has one.
 const SAMPLE_PLANS = [
@@ -49,21 +50,26 @@ const SAMPLE_PLANS = [
   },
 ];
 
-export async function seedEnrollments({member}) {
+async function seedPlan({clock, member}, {key, startedDaysAgo, days}) {
   const {timeZone} = Intl.DateTimeFormat().resolvedOptions();
-  for (const {key, startedDaysAgo, days} of SAMPLE_PLANS) {
-    const enrollment = await startPlan(member, {key});
-    for (const [index, journalFields] of days.entries()) {
-      const time = moment()
-        .subtract(startedDaysAgo - index, 'days')
-        .toISOString();
-      await enrollment.completeDay(index + 1, {completedAt: time, timeZone});
-      if (journalFields) {
-        await enrollment.editJournal(index + 1, {
-          ...journalFields,
-          updatedAt: time,
-        });
-      }
+  clock.setTime(Date.now() - startedDaysAgo * DAY_MS);
+  const enrollment = await startPlan(member, {key});
+  for (const [index, journalFields] of days.entries()) {
+    const time = new Date(clock.now()).toISOString();
+    await enrollment.completeDay(index + 1, {completedAt: time, timeZone});
+    if (journalFields) {
+      await enrollment.editJournal(index + 1, {
+        ...journalFields,
+        updatedAt: time,
+      });
     }
+    clock.advance(DAY_MS);
+  }
+  clock.reset();
+}
+
+export async function seedEnrollments({server, member}) {
+  for (const samplePlan of SAMPLE_PLANS) {
+    await seedPlan({clock: server.clock, member}, samplePlan);
   }
 }

@@ -16,11 +16,12 @@ import {
   describeUnlock,
   getNextStep,
 } from '../../logic/learn/progress.js';
+import {useReminderSettings} from '../../logic/learn/reminders.js';
 import {getText} from '../../logic/localization/index.js';
 import {MIN_TARGET_SIZE} from '../../styles/metrics.js';
 
 /** Returns `{message, action?}`; an action is `{label, routeName, params}`. */
-function describeWhatIsNext(enrollment, nowMs) {
+function describeNextStep({enrollment, nowMs, hasReminders}) {
   const enrollmentId = enrollment.id;
   if (enrollment.status === 'completed') {
     return {
@@ -37,7 +38,14 @@ function describeWhatIsNext(enrollment, nowMs) {
   }
   const {lesson, isOpen} = getNextStep(enrollment, nowMs);
   if (!isOpen) {
-    return {message: describeUnlock(enrollment, nowMs)};
+    const reminderAction = {
+      label: getText('learn.lesson.setReminder'),
+      routeName: 'Reminders',
+    };
+    return {
+      message: describeUnlock(enrollment, nowMs),
+      action: hasReminders ? undefined : reminderAction,
+    };
   }
   return {
     message: getText('learn.lesson.upNext', {title: lesson.title}),
@@ -52,7 +60,8 @@ function describeWhatIsNext(enrollment, nowMs) {
 function CompletedCard({enrollment, lesson, nowMs, onUndo}) {
   const navigation = useNavigation();
   const enrollments = useEnrollments();
-  const {message, action} = describeWhatIsNext(enrollment, nowMs);
+  const hasReminders = useReminderSettings().settings.isEnabled;
+  const {message, action} = describeNextStep({enrollment, nowMs, hasReminders});
 
   return (
     <Card testID="lesson.completed">

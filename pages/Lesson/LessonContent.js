@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {Button} from '../../components/buttons/Button.js';
 import {DimensionBadge} from '../../components/graphics/DimensionBadge.js';
+import {LessonMarkdown} from '../../components/learn/LessonMarkdown.js';
 import {AppText} from '../../components/text/AppText.js';
 import {ReadingText} from '../../components/text/ReadingText.js';
 import {getText} from '../../logic/localization/index.js';
 import {Completion} from './Completion.js';
-import {LessonMarkdown} from './LessonMarkdown.js';
 import {PassageCard} from './PassageCard.js';
 import {PracticeFollowUp} from './PracticeFollowUp.js';
 import {PromptCard} from './PromptCard.js';
@@ -52,7 +52,7 @@ export function LessonContent({enrollment, lesson, content, nowMs}) {
       <PromptCard
         icon="directions-walk"
         title={getText('learn.lesson.practice')}>
-        <ReadingText>{lesson.practice}</ReadingText>
+        <LessonMarkdown markdown={lesson.practice} />
       </PromptCard>
       <PromptCard icon="wb-twilight" title={getText('learn.lesson.prayer')}>
         <ReadingText face="italic">{lesson.prayer}</ReadingText>

@@ -1,5 +1,6 @@
 import {PRACTICE_OUTCOMES} from '@threefold/rules/plans/enrollmentSchemas.js';
 import {ChipGroup} from '../../components/inputs/ChipGroup.js';
+import {LessonMarkdown} from '../../components/learn/LessonMarkdown.js';
 import {AppText} from '../../components/text/AppText.js';
 import {useJournalEdit, useJournalEntry} from '../../logic/learn/journal.js';
 import {getText} from '../../logic/localization/index.js';
@@ -15,9 +16,7 @@ export function PracticeFollowUp({enrollmentId, lesson}) {
       icon="history"
       title={getText('learn.lesson.followUp', {day: lesson.dayIndex})}
       testID="lesson.followUp">
-      <AppText variant="caption" color="muted">
-        {lesson.practice}
-      </AppText>
+      <LessonMarkdown isCaption markdown={lesson.practice} />
       <ChipGroup
         label={getText('learn.lesson.followUpQuestion')}
         options={PRACTICE_OUTCOMES.map((value) => ({

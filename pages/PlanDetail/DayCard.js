@@ -13,6 +13,13 @@ const ICONS_BY_STATE = {
   locked: 'lock-outline',
 };
 
+/** Joins `references` so that a line breaks only between them. */
+function formatPassages(references) {
+  return references
+    .map((reference) => reference.replaceAll(' ', '\u00a0'))
+    .join('\u00a0· ');
+}
+
 function DaySummary({lesson, isLocked = false}) {
   return (
     <Column gap="none" isFlexible>
@@ -23,7 +30,7 @@ function DaySummary({lesson, isLocked = false}) {
         {lesson.title}
       </AppText>
       <AppText variant="caption" color="muted">
-        {lesson.passages.join(' · ')}
+        {formatPassages(lesson.passages)}
       </AppText>
     </Column>
   );

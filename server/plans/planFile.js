@@ -6,7 +6,7 @@ import matter from 'gray-matter';
 
 const DAY_HEADING_PATTERN = /^Day (\d+):(.*)$/i;
 const PASSAGES_PATTERN = /^Passages:(.*)/i;
-const LESSON_SECTION_NAMES = ['question', 'practice', 'prayer'];
+const SECTION_HEADING_PATTERN = /^### +(question|practice|prayer) *$/im;
 
 /** Returns the text before the first match of `headingPattern`, and each section. */
 function splitSections(text, headingPattern) {
@@ -37,10 +37,10 @@ function parseLesson({heading, text}, dayIndex, fileName) {
       `${fileName}: expected "## Day ${dayIndex}: Title", found "## ${heading}"`,
     );
   }
-  const {introduction, sections} = splitSections(
-    text,
-    new RegExp(`^### +(${LESSON_SECTION_NAMES.join('|')}) *$`, 'im'),
-  );
+  const {introduction, sections} = splitSections(text, SECTION_HEADING_PATTERN);
+  const getSectionText = (name) =>
+    sections.find((section) => section.heading.toLowerCase() === name)?.text ??
+    '';
   const fields = {
     dayIndex,
     title,
@@ -49,12 +49,9 @@ function parseLesson({heading, text}, dayIndex, fileName) {
       .map((reference) => reference.trim())
       .filter(Boolean),
     bodyMarkdown: introduction.replace(PASSAGES_PATTERN, ''),
-    ...Object.fromEntries(
-      sections.map((section) => [
-        section.heading.toLowerCase(),
-        unwrapLines(section.text),
-      ]),
-    ),
+    question: unwrapLines(getSectionText('question')),
+    practice: getSectionText('practice'),
+    prayer: unwrapLines(getSectionText('prayer')),
   };
   return parseFields(lessonInputSchema, fields, `${fileName}, day ${dayIndex}`);
 }

@@ -131,8 +131,10 @@ test('no sentence is repeated between lessons', () => {
 });
 
 test('every link is one that the app opens', () => {
-  const urls = lessons.flatMap(({bodyMarkdown}) =>
-    [...bodyMarkdown.matchAll(LINK_TARGET_PATTERN)].map(([, url]) => url),
+  const urls = lessons.flatMap(({bodyMarkdown, practice}) =>
+    [...(bodyMarkdown + practice).matchAll(LINK_TARGET_PATTERN)].map(
+      ([, url]) => url,
+    ),
   );
   assert.deepEqual(
     urls.filter((url) => !isAllowedLessonLink(url)),
@@ -140,9 +142,9 @@ test('every link is one that the app opens', () => {
   );
 });
 
-test('questions, practices and prayers hold no Markdown', () => {
-  const failures = lessons.filter(({question, practice, prayer}) =>
-    /[*_#]|\]\(/.test(question + practice + prayer),
+test('questions and prayers hold no Markdown', () => {
+  const failures = lessons.filter(({question, prayer}) =>
+    /[*_#]|\]\(/.test(question + prayer),
   );
   assert.deepEqual(
     failures.map(({label}) => label),

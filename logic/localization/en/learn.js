@@ -124,6 +124,7 @@ export const learn = {
     markComplete: 'Mark complete',
     discuss: 'Discuss with companion',
     completed: 'Day %{day} complete',
+    setReminder: 'Set a reminder',
     upNext: 'Up next: %{title}',
     planFinished: 'You have finished this plan.',
     lockedTitle: 'This lesson isn’t open yet',

@@ -13,7 +13,13 @@ import {useCrisisPanel} from '../../logic/crisis/crisisPanelContext.js';
 import {getText} from '../../logic/localization/index.js';
 import {SPACING} from '../../styles/metrics.js';
 import {useTheme} from '../../styles/theme.js';
+import {FONTS, TYPE_SCALE} from '../../styles/typography.js';
 
+const CAPTION_FONT = {
+  fonts: FONTS.sans,
+  textStyle: TYPE_SCALE.caption,
+  color: 'muted',
+};
 const PARSER = createLessonParser(MarkdownIt);
 const HEADING_TYPES = [1, 2, 3, 4, 5, 6].map((level) => `heading${level}`);
 
@@ -57,12 +63,12 @@ const RENDER_RULES = {
   softbreak: () => ' ',
 };
 
-function createMarkdownStyles(colors, {fonts, textStyle}) {
+function createMarkdownStyles(colors, {fonts, textStyle, color = 'text'}) {
   return {
     ...mapHeadingTypes({fontFamily: fonts.bold}),
     body: {
       ...textStyle,
-      color: colors.text,
+      color: colors[color],
       gap: SPACING.lg,
       paddingVertical: SPACING.xs,
     },
@@ -84,8 +90,13 @@ function createMarkdownStyles(colors, {fonts, textStyle}) {
   };
 }
 
-function ThemedMarkdown({markdown}) {
-  const style = createMarkdownStyles(useTheme().colors, useReadingFont());
+function ThemedMarkdown({markdown, isCaption = false}) {
+  const {colors} = useTheme();
+  const readingFont = useReadingFont();
+  const style = createMarkdownStyles(
+    colors,
+    isCaption ? CAPTION_FONT : readingFont,
+  );
 
   return (
     <Markdown
