@@ -41,7 +41,6 @@ test('backgrounded at 23:58, day 2 is open at 00:02 with no restart', async ({
   phone: {page},
   resumeAppAt,
 }) => {
-  await page.getByTestId('home.startPlan').waitFor();
   const {completeDay} = await startPlan(member);
   await completeDay(1, {completedAt: MONDAY_MORNING});
   await resumeAppAt('2027-03-01T23:58:00-05:00');

@@ -1,4 +1,6 @@
+import {eq} from 'drizzle-orm';
 import {startPlan} from '../../__tests__/support/plans.js';
+import {enrollments} from '../../server/plans/tables.js';
 
 const DAY_MS = 86400000;
 
@@ -50,26 +52,27 @@ const SAMPLE_PLANS = [
   },
 ];
 
-async function seedPlan({clock, member}, {key, startedDaysAgo, days}) {
+async function seedPlan({server, member}, {key, startedDaysAgo, days}) {
   const {timeZone} = Intl.DateTimeFormat().resolvedOptions();
-  clock.setTime(Date.now() - startedDaysAgo * DAY_MS);
-  const enrollment = await startPlan(member, {key});
+  const startedAtMs = Date.now() - startedDaysAgo * DAY_MS;
+  const {id, completeDay, editJournal} = await startPlan(member, {key});
+  // The API always starts a plan at the present time.
+  await server.db
+    .update(enrollments)
+    .set({startedAt: new Date(startedAtMs)})
+    .where(eq(enrollments.id, id));
+
   for (const [index, journalFields] of days.entries()) {
-    const time = new Date(clock.now()).toISOString();
-    await enrollment.completeDay(index + 1, {completedAt: time, timeZone});
+    const time = new Date(startedAtMs + index * DAY_MS).toISOString();
+    await completeDay(index + 1, {completedAt: time, timeZone});
     if (journalFields) {
-      await enrollment.editJournal(index + 1, {
-        ...journalFields,
-        updatedAt: time,
-      });
+      await editJournal(index + 1, {...journalFields, updatedAt: time});
     }
-    clock.advance(DAY_MS);
   }
-  clock.reset();
 }
 
 export async function seedEnrollments({server, member}) {
   for (const samplePlan of SAMPLE_PLANS) {
-    await seedPlan({clock: server.clock, member}, samplePlan);
+    await seedPlan({server, member}, samplePlan);
   }
 }

@@ -10,6 +10,14 @@ export const test = baseTest.extend({
     await provide(await server.signUpMember({displayName: 'Grace'}));
   },
 
+  async phone({openPhone, member, server}, provide) {
+    const phone = await openPhone();
+    await phone.setDeviceTime(server.clock.now());
+    await phone.signIn(member);
+    await phone.page.getByTestId('home.startPlan').waitFor();
+    await provide(phone);
+  },
+
   /** Backgrounds the app, moves both clocks to `time` and brings it back. */
   async resumeAppAt({server, phone}, provide) {
     await provide(async (time) => {
