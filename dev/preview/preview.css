@@ -57,3 +57,8 @@ body,
   height: min(844px, 100vh - 40px);
   width: 390px;
 }
+
+/* Phones detach an inactive tab. A browser keeps its controls focusable. */
+[aria-hidden='true'] :is(a, button, input, textarea, [tabindex]) {
+  visibility: hidden;
+}
