@@ -1,0 +1,18 @@
+import {Base64} from 'js-base64';
+import Share from 'react-native-share';
+
+/** Both methods also resolve when the share sheet is dismissed. */
+export const share = {
+  shareText: (text) => Share.open({message: text, failOnCancel: false}),
+
+  shareFile: ({fileName, mimeType, contents}) =>
+    Share.open({
+      // With the singular `url` and `filename`, Android appends a second extension.
+      urls: [`data:${mimeType};base64,${Base64.encode(contents)}`],
+      filenames: [fileName],
+      type: mimeType,
+      // Android: the app's private cache, which needs no storage permission.
+      useInternalStorage: true,
+      failOnCancel: false,
+    }),
+};
