@@ -12,7 +12,7 @@ export async function createPassageLookup(scripture) {
       parseReference(typedText) ?? scripture.parseTypedReference(typedText);
     if (!passage) {
       return {
-        error: `We can’t find “${typedText}” in the Bible. Write one passage, such as Ruth 2:3 or James 1:19-20.`,
+        error: `We can’t find “${typedText}” in the Bible. Write a passage like Ruth 2:3 or James 1:19-20.`,
       };
     }
     const reference = formatReference(passage);

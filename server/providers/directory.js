@@ -4,6 +4,7 @@ import {
 } from '@threefold/rules/providers/schemas.js';
 import {and, eq, lt} from 'drizzle-orm';
 import moment from 'moment-timezone';
+import {applyBulkEdit} from '../db/bulkEdit.js';
 import {
   createNotFoundError,
   createValidationError,
@@ -106,5 +107,7 @@ export function createProviderDirectory({db, clock}) {
     parseProvider,
     saveProvider,
     removeProvider,
+    importProviders: (getChangedRows) =>
+      applyBulkEdit(db, providers, getChangedRows),
   };
 }

@@ -1,4 +1,3 @@
-import {importProviders} from './bulkImport.js';
 import {loadProviders} from './content.js';
 import {createProviderDirectory} from './directory.js';
 import {createProviderRoutes} from './routes.js';
@@ -7,8 +6,6 @@ export function createProvidersFeature(context) {
   const directory = createProviderDirectory(context);
   return {
     ...directory,
-    importProviders: (getChangedRows) =>
-      importProviders(context.db, getChangedRows),
     routes: createProviderRoutes(directory),
     loadContent: () => loadProviders(context.db),
   };

@@ -4,6 +4,7 @@ import {bcv_parser as ReferenceParser} from 'bible-passage-reference-parser';
 import * as english from 'bible-passage-reference-parser/esm/lang/en.js';
 
 const TYPED_REFERENCE_MAX_LENGTH = 100;
+const MAX_CACHED_NAME_COUNT = 1000;
 const TYPED_REFERENCE_PATTERN =
   /^(?<name>\d?[a-z .]+?) ?(?<start>\d+(?::\d+)?)(?:-(?<end>\d+(?::\d+)?))?$/;
 const TRANSLATION_SUFFIX_PATTERN =
@@ -15,13 +16,26 @@ const VERSE_SEGMENT_PATTERN = /(?<=\d)[ab]\b/g;
 const parser = new ReferenceParser(english);
 const OSIS_BOOK_IDS = parser.translation_info().books;
 
-function resolveBook(name) {
+// Parsing is slow, and a spreadsheet import repeats the same few book names.
+const booksByTypedName = new Map();
+
+function parseBookName(name) {
   const probe = `${name} 1:1`;
   const [match] = parser.parse(probe).osis_and_indices();
   if (!match || match.indices[0] !== 0 || match.indices[1] !== probe.length) {
     return null;
   }
   return BOOKS[OSIS_BOOK_IDS.indexOf(match.osis.split('.')[0])] ?? null;
+}
+
+function resolveBook(name) {
+  if (!booksByTypedName.has(name)) {
+    if (booksByTypedName.size >= MAX_CACHED_NAME_COUNT) {
+      booksByTypedName.clear();
+    }
+    booksByTypedName.set(name, parseBookName(name));
+  }
+  return booksByTypedName.get(name);
 }
 
 function normalizeReference(text) {

@@ -1,14 +1,15 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 import {
+  reportSampleReply,
+  SAMPLE_MESSAGE,
+} from '../../../dev/sampleData/backOffice.js';
+import {
   getInputValue,
   signInNewEditor,
 } from '../../support/backOfficeClient.js';
 import {createProviderFields} from '../../support/backOfficeContent.js';
-import {startConversation} from '../../support/testConversation.js';
 import {startTestServer} from '../../support/testServer.js';
-
-const MEMBER_MESSAGE = 'My sister Keziah and I argue.';
 
 let server;
 let editor;
@@ -33,11 +34,7 @@ async function addProvider(overrides) {
 }
 
 async function reportReply(member) {
-  const conversation = await startConversation(member);
-  const {reply} = await conversation.sendMessage(MEMBER_MESSAGE);
-  await member.post(`${conversation.path}/messages/${reply.id}/report`, {
-    reason: 'unkind',
-  });
+  await reportSampleReply(member);
   const [report] = await server.features.companion.listReportedReplies();
   return report;
 }
@@ -102,7 +99,7 @@ test('a reported reply is shown without its member or their message', async () =
   const {id, email, username, displayName} = member.user;
   assert.ok(text.includes(report.text.split('\n')[0]));
   assert.deepEqual(
-    [id, email, username, displayName, MEMBER_MESSAGE].filter((value) =>
+    [id, email, username, displayName, SAMPLE_MESSAGE].filter((value) =>
       html.includes(value),
     ),
     [],

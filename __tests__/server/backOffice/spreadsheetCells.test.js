@@ -4,9 +4,13 @@ import {describePhoneDamage} from '../../../server/backOffice/providers/phoneDam
 import {
   CellError,
   readBoolean,
-  readDay,
   readText,
 } from '../../../server/backOffice/spreadsheets/cells.js';
+import {createDayReader} from '../../../server/backOffice/spreadsheets/dayCells.js';
+
+function readDay(cell, otherCells = []) {
+  return createDayReader([cell, ...otherCells])(cell);
+}
 
 for (const cell of [
   new Date('2025-01-31T00:00:00Z'),
@@ -24,6 +28,18 @@ for (const cell of [
     assert.equal(readDay(cell), '2025-01-31');
   });
 }
+
+test('another date in the column settles the order of day and month', () => {
+  assert.equal(readDay('01/02/2025', ['31/01/2025']), '2025-02-01');
+  assert.equal(readDay('01/02/2025', ['01/31/2025']), '2025-01-02');
+});
+
+test('a column that mixes both orders leaves a day ambiguous', () => {
+  assert.throws(
+    () => readDay('01/02/2025', ['31/01/2025', '01/31/2025']),
+    /could be/,
+  );
+});
 
 test('an ambiguous day is refused with both readings', () => {
   assert.throws(

@@ -53,6 +53,7 @@ export function createProviderPages({providers}) {
       (other) => other.id !== id && getProviderKey(other) === key,
     );
     return parseFields(providerInputSchema, input, {
+      ...(!form.country && {country: 'Choose a country.'}),
       ...(hasDuplicate && {
         name: 'This country already has a help line with that name.',
       }),

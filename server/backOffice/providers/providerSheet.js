@@ -3,9 +3,9 @@ import {LABELS} from '../labels.js';
 import {
   CellError,
   createChoiceReader,
-  readDay,
   readText,
 } from '../spreadsheets/cells.js';
+import {createDayReader} from '../spreadsheets/dayCells.js';
 import {ID_COLUMN} from '../spreadsheets/idColumn.js';
 import {createMatchKey, formatList} from '../text.js';
 import {describePhoneDamage} from './phoneDamage.js';
@@ -99,8 +99,8 @@ const COLUMNS = [
     heading: 'Last checked',
     aliases: ['Checked', 'Checked on', 'Verified', 'Verified on'],
     isRequired: true,
-    hint: 'The day you checked the number, such as 2027-01-31',
-    readCell: readDay,
+    hint: 'The day you checked the number, such as 31 January 2027',
+    createCellReader: createDayReader,
   },
   {
     name: 'sources',

@@ -1,20 +1,8 @@
-import moment from 'moment-timezone';
 import {createMatchKey, formatList, normalizeLine} from '../text.js';
 import {unescapeText} from './cellEscaping.js';
 
 // A cell is a string or, from a workbook, also a number, boolean, Date or null.
 
-const DAY_FORMAT = 'YYYY-MM-DD';
-const MAX_DATE_LENGTH = 50;
-const NAMED_MONTH_FORMATS = ['MMM', 'MMMM'].flatMap((month) => [
-  `D ${month} YYYY`,
-  `D ${month} YY`,
-  `${month} D YYYY`,
-]);
-const DATE_FORMATS = ['YYYY M D', 'YYYYMMDD', ...NAMED_MONTH_FORMATS];
-const DAY_FIRST_FORMATS = ['D M YYYY', 'D M YY'];
-const MONTH_FIRST_FORMATS = ['M D YYYY', 'M D YY'];
-const TIME_SUFFIX_PATTERN = /[T ]\d{1,2}:\d\d.*$/;
 const FORMULA_ERROR_PATTERN = /^#(?:N\/A|NAME\?|[A-Z]+!|DIV\/0!|#+)$/;
 // NUL, a lone surrogate, the replacement character, or UTF-8 read as Windows-1252.
 const GARBLED_TEXT_PATTERN = /[\0\p{Cs}\ufffd]|â€|Ã[\u00a1-\u00bf]/u;
@@ -76,42 +64,3 @@ export const readBoolean = createChoiceReader(
     ]),
   },
 );
-
-/** Returns each distinct day, as YYYY-MM-DD, that `text` can mean. */
-function listPossibleDays(text) {
-  const dateText = text.replace(TIME_SUFFIX_PATTERN, '');
-  const normalizedText = dateText
-    .replace(/(?<=\d)(?:st|nd|rd|th)\b|\b0(?=\d\b)/g, '')
-    .replace(/[-/., ]+/g, ' ')
-    .trim();
-  const formats = [
-    ...DATE_FORMATS,
-    ...DAY_FIRST_FORMATS,
-    // No locale puts the month first in a dotted date.
-    ...(dateText.includes('.') ? [] : MONTH_FIRST_FORMATS),
-  ];
-  const days = formats
-    .map((format) => moment.utc(normalizedText, format, true))
-    .filter((date) => date.isValid())
-    .map((date) => date.format(DAY_FORMAT));
-  return [...new Set(days)];
-}
-
-/** Returns the day in `cell` as YYYY-MM-DD, and refuses an ambiguous one. */
-export function readDay(cell) {
-  if (cell instanceof Date) {
-    return moment.utc(cell).format(DAY_FORMAT);
-  }
-  const text = readText(cell);
-  const days = text.length <= MAX_DATE_LENGTH ? listPossibleDays(text) : [];
-  if (days.length === 0) {
-    throw new CellError('Write a date such as 2027-01-31 or 31 January 2027.');
-  }
-  if (days.length > 1) {
-    const names = days.map((day) => moment.utc(day).format('D MMMM YYYY'));
-    throw new CellError(
-      `This could be ${formatList(names, 'disjunction')}. Write the month as a word, or upload the file as .xlsx with real date cells.`,
-    );
-  }
-  return days[0];
-}

@@ -8,10 +8,13 @@ export function formatCell(column, row) {
 
 /** Lays `values` over `base`. An undefined value, such as a blank choice, is skipped. */
 function mergeValues(base, values) {
-  const entries = Object.entries(values).filter(
-    ([name, value]) => name !== 'id' && value !== undefined,
-  );
-  return {...base, ...Object.fromEntries(entries)};
+  const row = {...base};
+  for (const [name, value] of Object.entries(values)) {
+    if (name !== 'id' && value !== undefined) {
+      row[name] = value;
+    }
+  }
+  return row;
 }
 
 function listDifferences(columns, storedRow, row) {

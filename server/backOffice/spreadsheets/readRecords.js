@@ -1,3 +1,4 @@
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {CellError} from './cells.js';
 import {
   assertValidHeader,
@@ -14,6 +15,20 @@ import {readCsv} from './readCsv.js';
 import {isWorkbook, readWorkbook} from './readWorkbook.js';
 
 export const MAX_PROBLEM_COUNT = 200;
+// Members' requests are served between batches of this many rows.
+const ROWS_PER_BATCH = 250;
+
+/** Sets `readCell` on each column whose reader depends on all of its cells. */
+function bindCellReaders(header, dataRows) {
+  const cellColumns = header.cellColumns.map((column, index) => {
+    if (!column?.createCellReader) {
+      return column;
+    }
+    const columnCells = dataRows.map(({cells}) => cells[index]);
+    return {...column, readCell: column.createCellReader(columnCells)};
+  });
+  return {...header, cellColumns};
+}
 
 function readCells(row, header) {
   const values = {};
@@ -73,21 +88,29 @@ function listDataRows(rows, header) {
   return dataRows;
 }
 
+async function readTable(bytes, columns) {
+  const readRows = isWorkbook(bytes) ? readWorkbook : readCsv;
+  const rows = await readRows(bytes, columns);
+  const header = findHeader(rows, columns);
+  assertValidHeader(header, columns);
+  const dataRows = listDataRows(rows, header);
+  return {header: bindCellReaders(header, dataRows), dataRows};
+}
+
 /**
  * Reads a CSV or xlsx file by the columns of `sheet`. Returns `records`, each
  * `{rowNumber, values}`, with `problems` by cell and `ignoredHeadings`. It stops
  * at MAX_PROBLEM_COUNT problems, and throws a 400 if the file is unusable.
  */
 export async function readRecords(sheet, bytes) {
-  const readRows = isWorkbook(bytes) ? readWorkbook : readCsv;
-  const rows = await readRows(bytes, sheet.columns);
-  const header = findHeader(rows, sheet.columns);
-  assertValidHeader(header, sheet.columns);
-
+  const {header, dataRows} = await readTable(bytes, sheet.columns);
   const validateValues = await sheet.createValidator();
   const records = [];
   const problems = [];
-  for (const row of listDataRows(rows, header)) {
+  for (const [rowIndex, row] of dataRows.entries()) {
+    if (rowIndex % ROWS_PER_BATCH === 0) {
+      await yieldToEventLoop();
+    }
     const {rowNumber, cells} = row;
     const {values, messagesByIndex} = await readRow(
       row,

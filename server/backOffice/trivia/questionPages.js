@@ -51,6 +51,7 @@ export function createQuestionPages({trivia, scripture}) {
       reference: passage?.reference,
     };
     return parseFields(questionInputSchema, input, {
+      ...(!form.category && {category: 'Choose a category.'}),
       ...(passage?.error && {reference: passage.error}),
       ...((await hasDuplicate(form.statement, id)) && {
         statement: 'Another question, in play or retired, already says this.',

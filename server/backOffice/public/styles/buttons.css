@@ -43,6 +43,11 @@
   filter: none;
 }
 
+.button.arrow {
+  font-size: 1.625rem;
+  line-height: 1;
+}
+
 .button.destructive {
   color: var(--error);
 }

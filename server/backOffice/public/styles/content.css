@@ -44,6 +44,10 @@
   line-height: 1.6;
 }
 
+.inset .scripture {
+  font-size: 0.9375rem;
+}
+
 .scripture sup {
   color: var(--muted);
   font: 0.8125rem/0 var(--sans);
@@ -108,7 +112,7 @@ del {
 
 .tiles.small {
   gap: 12px;
-  grid-template-columns: repeat(auto-fit, minmax(132px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(170px, 1fr));
 }
 
 .tiles.small .card {
@@ -121,7 +125,11 @@ del {
 
 .tile h2,
 .figure {
-  font: 600 1.625rem/1.4 var(--serif);
+  font: 600 clamp(1.25rem, 2.6vw, 1.625rem)/1.4 var(--serif);
+}
+
+.figure {
+  margin-right: 6px;
 }
 
 .tile h2 a {

@@ -112,9 +112,15 @@ textarea {
 }
 
 .filters .field {
-  flex: 1 1 130px;
+  flex: 1 1 120px;
 }
 
 .filters .field:first-child {
   flex: 3 1 220px;
+}
+
+@media (max-width: 1000px) {
+  .filters .field:first-child {
+    flex-basis: 100%;
+  }
 }

@@ -30,7 +30,8 @@ tr.linked-row:hover {
   background: var(--page);
 }
 
-tr.linked-row td:first-child {
+tr.linked-row td:first-child,
+th.key-column {
   min-width: 180px;
 }
 
