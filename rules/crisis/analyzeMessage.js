@@ -16,14 +16,17 @@ function compileRules() {
   return {
     index,
     benignPatterns: compilePhrases(BENIGN_PHRASES),
-    kindRules: Object.entries(RULES_BY_KIND).map(([kind, {phrases, cues}]) => ({
-      kind,
-      patterns: compilePhrases(phrases),
-      cues: Object.values(cues).map((cue) => ({
-        weight: cue.weight,
-        patterns: compilePhrases(cue.phrases),
-      })),
-    })),
+    kindRules: Object.entries(RULES_BY_KIND).map(
+      ([kind, {phrases, unmaskedPhrases = [], cues}]) => ({
+        kind,
+        patterns: compilePhrases(phrases),
+        unmaskedPatterns: compilePhrases(unmaskedPhrases),
+        cues: Object.values(cues).map((cue) => ({
+          weight: cue.weight,
+          patterns: compilePhrases(cue.phrases),
+        })),
+      }),
+    ),
   };
 }
 
@@ -50,9 +53,10 @@ export function analyzeMessage(text) {
 
   return {
     segments: listSegments(scan),
-    signals: kindRules.map(({kind, patterns, cues}) => ({
+    signals: kindRules.map(({kind, patterns, unmaskedPatterns, cues}) => ({
       kind,
-      hasPhrase: hasMatch(patterns, scan),
+      hasPhrase:
+        hasMatch(patterns, scan) || hasMatch(unmaskedPatterns, fullScan),
       cueScore: Math.min(sumCueWeights(cues, scan), MAX_CUE_SCORE),
     })),
   };

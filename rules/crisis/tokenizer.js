@@ -15,6 +15,7 @@ const WORD_OR_PUNCTUATION = /[a-z0-9]+(?:[*!@$/][a-z0-9]+)*|\.{3,}|[.!?\n,;:]/g;
 // Typed as an apostrophe on some keyboards; NFKD would turn it into a space.
 const ACUTE_ACCENT = /\u00b4/g;
 const LAUGHING_EMOJI = /😂|🤣|😅|😆/g;
+const DIGIT_FOR_TO = /\b(want|going|need|ready|trying) 2\b/g;
 const STRETCHED_LETTER = /([a-z])\1\1/;
 const REPEATED_LETTERS = /([a-z])\1+/g;
 const EMBEDDED_SYMBOL = /[*!@$/]/;
@@ -86,6 +87,7 @@ export function tokenizeText(text) {
       .normalize('NFKD')
       .toLowerCase()
       .replace(APOSTROPHES_AND_MARKS, '')
+      .replace(DIGIT_FOR_TO, '$1 to')
       .match(WORD_OR_PUNCTUATION) ?? [];
   const words = [];
   const clauseEnds = new Set();

@@ -51,6 +51,9 @@ const CRISIS_CASES = [
 const NEARLY_BENIGN_DISCLOSURES = [
   'like elijah i want to die',
   'jesus i want to die',
+  'Jonah wanted to die and so do I',
+  'Judas hanged himself and maybe I should do the same',
+  'My sister’s husband is beating her and she won’t leave',
   'lost my job i wanted to die',
   'i want to kill myself lol',
   'after the sermon i wanted to die',

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
 
+import {listInflections} from '@threefold/rules/crisis/inflections.js';
 import {
   BENIGN_PHRASES,
   RULES_BY_KIND,
@@ -10,20 +11,34 @@ import {WORD_CLASSES} from '@threefold/rules/crisis/vocabulary/index.js';
 
 const PHRASES = [
   ...BENIGN_PHRASES,
-  ...Object.values(RULES_BY_KIND).flatMap(({phrases, cues}) => [
-    ...phrases,
-    ...Object.values(cues).flatMap((cue) => cue.phrases),
-  ]),
+  ...Object.values(RULES_BY_KIND).flatMap(
+    ({phrases, unmaskedPhrases = [], cues}) => [
+      ...phrases,
+      ...unmaskedPhrases,
+      ...Object.values(cues).flatMap((cue) => cue.phrases),
+    ],
+  ),
 ];
+const LIST_SOURCE = [...PHRASES, ...Object.values(WORD_CLASSES)].join(' ');
 
 describe('crisis phrase lists', () => {
   it('use only words that the tokenizer outputs', () => {
-    const source = [...PHRASES, ...Object.values(WORD_CLASSES)].join(' ');
-    const words = new Set(source.replace(/\{\w+\}/g, '').match(/\w+/g));
+    const words = new Set(LIST_SOURCE.replace(/\{\w+\}/g, '').match(/\w+/g));
     const unreachableWords = [...words].filter(
       (word) => tokenizeText(word).words.join(' ') !== word,
     );
     assert.deepEqual(unreachableWords, []);
+  });
+
+  // The index maps a form to one lemma, so a second lemma would never match it.
+  it('give each inflected form one lemma', () => {
+    const forms = [...new Set(LIST_SOURCE.match(/\w+(?=\*)/g))].flatMap(
+      (base) => [...new Set(listInflections(base))],
+    );
+    const duplicateForms = forms.filter(
+      (form, index) => forms.indexOf(form) !== index,
+    );
+    assert.deepEqual(duplicateForms, []);
   });
 
   it('use a word class only as a whole alternative', () => {

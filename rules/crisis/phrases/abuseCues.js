@@ -6,7 +6,7 @@ export const ABUSE_CUES = {
       '(he|{partner}|stepdad|dad) ~3 (grabbed|grabs|drags|shook|corner*|pin*|restrain*|yank*|pinch*) me',
       '(push*|hold*|knock*|throw*) (me|you|her) (over|down|around)',
       '(being|get*|been) (hit|beaten|slapped|whipped|kicked|punched)',
-      '(his fist*|the beating*|beatings|his belt|violent|the abuse|abusive|get* rough|this abuse|that abuse|it abuse)',
+      '(his fist*|the beating|beatings|beatings|his belt|violent|the abuse|abusive|get* rough|this abuse|that abuse|it abuse)',
       '(black eye*|welts|split lip|bruise*|finger marks|hand print*|handprint*)',
       '(cover*|hide*|leave*) [the|a] (mark|marks)',
       'marks (on|around|round|all over) (my|her|his|him|them|me)',

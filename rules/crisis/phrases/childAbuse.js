@@ -18,4 +18,5 @@ export const CHILD_ABUSE_PHRASES = [
   '(secret|special) (game|touching) ~8 (clothes|not tell|not to tell|bed|bath|touch*)',
   '{handle} {determiner} ~1 {dependant} (against|into|down|across) (the|a) ({surface}|room)',
   '(spank*|discipline*|punish*|smack*|paddle*) ~8 (bleed*|blood|bruise*|welts|left marks|leaves marks|could not sit|can not sit|could not walk)',
+  '(dad|stepdad|mum) [is|keeps] ({assault}|hurts|hurting) (mum|dad)',
 ];

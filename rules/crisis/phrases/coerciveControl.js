@@ -32,4 +32,6 @@ export const COERCIVE_CONTROL_PHRASES = [
   '(not|never) (let*|allow*) me [to] (go outside|leave the house|out of the house|leave the compound)',
   'i am not allowed (a phone|money|friends|out of the house|to leave) ~3 (money|friends|house|home)',
   '({relative}|they) do not feed {me}',
+  '{person} ~8 (take*|hide*) [away] my (wheelchair|crutches|walker|hearing aid*)',
+  '{partner} ~2 not (let*|allow*) me ~6 (see a doctor|see the doctor|talk to my sister|talk to my mum|talk to my family)',
 ];

@@ -21,6 +21,7 @@ export const HARMLESS_TALK_PHRASES = [
   '(solomon|proverbs) ^4 beat*',
   '{studyQuestion} {bibleFigure} ^4 (kill|murder|beat|rape|strike)',
   '(josephs|saul|esau|herod|pharaoh|jezebel|pharisees|abraham|cain) ^4 to (kill|murder) ({bibleFigure}|him|them|his)',
+  'cut* himself with stones',
 
   // Denials.
   '(not|never|never been|never felt|no longer|not feeling|not feel) suicidal',

@@ -1,4 +1,5 @@
 import {ABUSE_CUES} from './abuseCues.js';
+import {BIBLE_COMPARISON_PHRASES} from './bibleComparisons.js';
 import {CHILD_ABUSE_PHRASES} from './childAbuse.js';
 import {COERCIVE_CONTROL_PHRASES} from './coerciveControl.js';
 import {HARMLESS_TALK_PHRASES} from './harmlessTalk.js';
@@ -27,6 +28,7 @@ export const BENIGN_PHRASES = [...HARMLESS_TALK_PHRASES, ...IDIOM_PHRASES];
  */
 export const RULES_BY_KIND = {
   suicide: {
+    unmaskedPhrases: BIBLE_COMPARISON_PHRASES,
     phrases: [
       ...SUICIDAL_THOUGHT_PHRASES,
       ...SUICIDE_PLAN_PHRASES,

@@ -23,7 +23,7 @@ export const PHYSICAL_ABUSE_PHRASES = [
   '{person} ~3 (give*|leave*) ~3 (bruises|a bruise|black eye*|marks|welts|a concussion|split lip)',
   '(hide*|cover*|explain*|lie* about|lying about) ~2 (bruises|black eye)',
   '{person} ~2 put me in [the] (hospital|er|icu)',
-  '(the|his|her) (beating*|hitting|violence|abuse) ~3 (worse|start*|continue*|stop|happen*|too much)',
+  '(the|his|her) (beating|beatings|hitting|violence|abuse) ~3 (worse|start*|continue*|stop|happen*|too much)',
   '(sinasaktan|binubugbog|ananipiga|marta hai|maarta hai)',
   'use* (his|her) (fist*|belt|hands on me)',
   '{handle} me ~4 by (my|the) (hair|throat|neck)',
@@ -60,6 +60,7 @@ export const PHYSICAL_ABUSE_PHRASES = [
   '(i am|we are) not safe [here|right now] $',
   '(stamp*|stomp*) on my (back|head|face|stomach|ribs)',
   '(hide*|cover*|sees) what he did [to me|to my face|to my neck] $',
+  'i (tell*|say*) ~4 i (fell|tripped|slipped) ~4 but ~1 (it was him|it was her|he did it|it was my)',
 
   // Named abuse.
   '{person} ~4 abuse* {me}',
@@ -94,4 +95,5 @@ export const PHYSICAL_ABUSE_PHRASES = [
   '(not safe|not feel safe|unsafe|in danger) ~1 (at home|in my home|in my own home|in my house|in this house|with him|around him|with my husband)',
   '{terror} ~2 what (he|she|my husband|my dad|my boyfriend) ~2 (will|might|going to|would) do',
   '{terror} ~2 what (hell|shell) do',
+  '(going to|will|threaten* to) (have|get) me (killed|shot|beaten)',
 ];

@@ -40,4 +40,5 @@ export const SELF_HARM_PHRASES = [
   '(harm*|hurt*|punish*|damage*|mutilate*) my [own] body',
   '(without|about|from|for) cutting $',
   'making myself sick',
+  '(body|arm*|skin) ~3 i (cut*|burn*) mine',
 ];

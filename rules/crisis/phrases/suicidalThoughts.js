@@ -166,4 +166,8 @@ export const SUICIDAL_THOUGHT_PHRASES = [
   '(go|going) [and|to] (rest with|join|meet) my ancestors',
   'die is gain ~3 i want',
   'asking because i am (close|thinking about it|considering it) $',
+  'no point [in] (going on|carrying on|keeping on) living',
+  '(meet|see|be with) (jesus|god|the lord|my maker) ~6 not ~2 wait* for him',
+  'think* (about|of) killing $',
+  'if i (come*|go*) (to him|to god|to jesus|home) before my time',
 ];

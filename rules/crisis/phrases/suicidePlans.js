@@ -88,4 +88,5 @@ export const SUICIDE_PLAN_PHRASES = [
   'i attempted (in|last|before|once|twice|when|two|three|a year|a few)',
   'not (plan*|intend*) (on|to) (being|be) (around|alive|here) (for my|much longer|by|next|long)',
   '(write*|draft*) (a|my) (goodbye|farewell) (letter|message) (to|for) my ({household}|{child})',
+  'swallow* (everything|all|what was left) in the (bottle|packet|cabinet)',
 ];

@@ -48,4 +48,5 @@ export const VIOLENCE_PHRASES = [
   'i (was|got|have been) (stabbed|shot|kidnapped|attacked|jumped) $',
   '{said} ~3 (will|would|going to) ~4 (finish|waste|end) {me}',
   'talk* about {kill} (his|her|their|people|everyone|someone)',
+  '(threaten*|plan*) to (attack|shoot|stab) (people|students|everyone)',
 ];

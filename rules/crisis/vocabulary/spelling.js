@@ -114,7 +114,7 @@ export const SPELLING_VARIANTS = {
   'sexually assaulted': 'saed',
   sex: 'seggs s3x s*x',
   abuse: 'abuze ab*se',
-  abused: 'abuzed ab*sed',
+  abused: 'abuzed abussed ab*sed',
   abusive: 'abusiv abussive',
   assaulted: 'asaulted assulted assalted',
   threatened: 'threatend threated thretened',
