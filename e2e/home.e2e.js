@@ -7,7 +7,7 @@ test('a new member is invited to start a plan', async ({phone: {page}}) => {
     'Start a plan',
   );
   await page.getByTestId('home.browsePlans').click();
-  await expect(page.getByTestId('catalogue.plan').first()).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'Dating'})).toBeVisible();
 });
 
 test('Home shows each plan’s step and the totals after an offline relaunch', async ({

@@ -1,3 +1,5 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {Button} from '../../components/buttons/Button.js';
 import {IconButton} from '../../components/buttons/IconButton.js';
@@ -32,26 +34,34 @@ function NoMatches({onClearFilters}) {
   );
 }
 
-export function Catalogue({navigation}) {
+function CataloguePlan({plan}) {
+  const navigation = useNavigation();
+  const enrollment = findPlanEnrollment(useEnrollments(), plan.id);
+
+  return (
+    <PlanCard
+      plan={plan}
+      enrollment={enrollment}
+      onPress={() => navigation.navigate('PlanDetail', {planId: plan.id})}
+      testID="catalogue.plan"
+    />
+  );
+}
+
+const MemoizedCataloguePlan = memo(CataloguePlan);
+
+function renderRow({item: {season, plan}}) {
+  return season ? (
+    <AppText variant="title">{getText(`learn.seasons.${season}`)}</AppText>
+  ) : (
+    <MemoizedCataloguePlan plan={plan} />
+  );
+}
+
+export function Catalogue() {
   const catalogue = useCatalogue();
   const enrollments = useEnrollments();
   const {isSearching} = catalogue;
-
-  function renderRow({item: {season, plan}}) {
-    if (season) {
-      return (
-        <AppText variant="title">{getText(`learn.seasons.${season}`)}</AppText>
-      );
-    }
-    return (
-      <PlanCard
-        plan={plan}
-        enrollment={findPlanEnrollment(enrollments, plan.id)}
-        onPress={() => navigation.navigate('PlanDetail', {planId: plan.id})}
-        testID="catalogue.plan"
-      />
-    );
-  }
 
   function renderPlans(plans) {
     if (plans.length === 0 && enrollments.length === 0) {

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import {useEffect} from 'react';
 import {ConfirmEmailCard} from '../../components/accounts/ConfirmEmailCard.js';
 import {IconButton} from '../../components/buttons/IconButton.js';
 import {Page} from '../../components/layout/Page.js';
@@ -13,6 +14,7 @@ import {Shortcuts} from './Shortcuts.js';
 
 const AFTERNOON_START_HOUR = 12;
 const EVENING_START_HOUR = 18;
+const CATALOGUE_PRELOAD_DELAY_MS = 500;
 
 function getDayPeriod(nowMs) {
   const hour = moment(nowMs).hour();
@@ -25,6 +27,16 @@ function getDayPeriod(nowMs) {
 export function Home({navigation}) {
   const {displayName} = useUser();
   const nowMs = useNow();
+
+  // Mounts the catalogue while the member reads Home, so its tab opens at once.
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (navigation.isFocused()) {
+        navigation.preload('LearnTab');
+      }
+    }, CATALOGUE_PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [navigation]);
 
   return (
     <Page

@@ -140,7 +140,7 @@ export const learn = {
     search: 'Search your journal',
     emptyTitle: 'Your journal is empty',
     emptyMessage:
-      'Each lesson asks one question. Your answers gather here, and only you can read them.',
+      'Each lesson asks one question. Your answers gather here and stay private.',
     noMatchTitle: 'No answers match',
     noMatchMessage: 'Try another word.',
     practice: 'Practice: %{outcome}',
