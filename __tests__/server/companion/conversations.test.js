@@ -65,7 +65,7 @@ describe('conversations', () => {
 
     assert.deepEqual(
       {title, preview},
-      {title: 'Money', preview: 'Hebrews 13:5'},
+      {title: 'Money', preview: 'Matthew 6:31'},
     );
   });
 
