@@ -3,15 +3,10 @@ import {formatReference} from '@threefold/rules/references.js';
 import {getText} from '../../logic/localization/index.js';
 import {useCurrentTranslation} from '../../logic/reader/useCurrentTranslation.js';
 import {useNoteDraftLocations} from '../../logic/reader/useNoteDrafts.js';
-import {SPACING} from '../../styles/metrics.js';
-import {createThemedStyles} from '../../styles/theme.js';
-import {Touchable} from '../buttons/Touchable.js';
-import {Icon} from '../graphics/Icon.js';
-import {AppText} from '../text/AppText.js';
+import {Banner} from '../states/Banner.js';
 
 /** A page banner that leads back to a note that was typed but not saved. */
 export function NoteDraftBanner() {
-  const styles = useStyles();
   const navigation = useNavigation();
   const {numbering} = useCurrentTranslation();
   const [location] = useNoteDraftLocations();
@@ -21,26 +16,11 @@ export function NoteDraftBanner() {
   const reference = formatReference(numbering.getLocalLocation(location));
 
   return (
-    <Touchable
+    <Banner
+      icon="edit-note"
+      message={getText('reader.editor.unfinished', {reference})}
       onPress={() => navigation.navigate('NoteEditor', {location})}
-      style={styles.bar}
-      testID="noteDraftBanner">
-      <Icon name="edit-note" size={20} />
-      <AppText variant="caption" style={styles.message}>
-        {getText('reader.editor.unfinished', {reference})}
-      </AppText>
-      <Icon name="chevron-right" size={20} />
-    </Touchable>
+      testID="noteDraftBanner"
+    />
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  bar: {
-    alignItems: 'center',
-    backgroundColor: colors.track,
-    flexDirection: 'row',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-  },
-  message: {flex: 1},
-}));

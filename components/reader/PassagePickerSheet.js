@@ -3,7 +3,10 @@ import {formatReference} from '@threefold/rules/references.js';
 import {useState} from 'react';
 import {ScrollView} from 'react-native-actions-sheet';
 import {getText} from '../../logic/localization/index.js';
-import {useChapter} from '../../logic/reader/useChapter.js';
+import {
+  useCachedBookPreload,
+  useChapter,
+} from '../../logic/reader/useChapter.js';
 import {useCurrentTranslation} from '../../logic/reader/useCurrentTranslation.js';
 import {PAGE_CONTENT} from '../../styles/metrics.js';
 import {Button} from '../buttons/Button.js';
@@ -32,6 +35,7 @@ function BackChip({label, onPress}) {
 
 function ChapterStep({book, currentChapter, onSelect, onBack}) {
   const {chapterCount} = findBook(book);
+  useCachedBookPreload(useCurrentTranslation().translationId, book);
 
   return (
     <>

@@ -1,4 +1,5 @@
 import {infiniteQueryOptions, queryOptions} from '@tanstack/react-query';
+import {findBook} from '@threefold/rules/books.js';
 import {ignoreCacheWriteError} from '../store/errors.js';
 import {getChapterKey, readCachedChapter} from './chapterCache.js';
 
@@ -40,6 +41,22 @@ export function refreshChapter(account, chapterId) {
     queryFn: () => fetchChapter(account, chapterId),
     staleTime: 0,
   });
+}
+
+/** Loads the cached chapters of `book` into memory. It never uses the network. */
+export async function preloadCachedBook(account, {translation, book}, signal) {
+  const {queryClient, store} = account;
+  const {chapterCount} = findBook(book);
+  for (let chapter = 1; chapter <= chapterCount && !signal.aborted; chapter++) {
+    const chapterId = {translation, book, chapter};
+    const {queryKey} = createChapterQuery(account, chapterId);
+    const record =
+      !queryClient.getQueryData(queryKey) &&
+      (await readCachedChapter(store, chapterId));
+    if (record) {
+      queryClient.setQueryData(queryKey, record);
+    }
+  }
 }
 
 export function createSearchQuery({api}, {translation, text, testament}) {

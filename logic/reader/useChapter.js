@@ -3,6 +3,7 @@ import {getNextChapter, getPreviousChapter} from '@threefold/rules/books.js';
 import {useEffect} from 'react';
 import {
   createChapterQuery,
+  preloadCachedBook,
   refreshChapter,
 } from '../../data/reader/scriptureQueries.js';
 import {useAccount} from '../app/session.js';
@@ -51,4 +52,19 @@ export function useAdjacentChapterPrefetch(record) {
     }, PREFETCH_DELAY_MS);
     return () => clearTimeout(timer);
   }, [account, record]);
+}
+
+/** While mounted, readies the cached chapters of `book` to open without a wait. */
+export function useCachedBookPreload(translation, book) {
+  const account = useAccount();
+
+  useQuery({
+    queryKey: ['bookPreload', translation, book],
+    async queryFn({signal}) {
+      await preloadCachedBook(account, {translation, book}, signal);
+      return true;
+    },
+    gcTime: 0,
+    notifyOnChangeProps: [],
+  });
 }

@@ -1,4 +1,4 @@
-import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
+import {useInfiniteQuery} from '@tanstack/react-query';
 import {formatReference, parseReference} from '@threefold/rules/references.js';
 import {searchQuerySchema} from '@threefold/rules/scripture/schemas.js';
 import {createSearchQuery} from '../../data/reader/scriptureQueries.js';
@@ -17,7 +17,6 @@ export function useVerseSearch({translation, text, testament}) {
   const query = useInfiniteQuery({
     ...createSearchQuery(account, {translation, text: searchedText, testament}),
     enabled: isValid,
-    placeholderData: keepPreviousData,
   });
   const pages = query.data?.pages ?? [];
   const typedPassage = parseReference(searchedText);

@@ -24,7 +24,7 @@ function VerseCard({translationId, location}) {
 
   return (
     <Card>
-      <VerseExcerpt numberOfLines={4}>{verse.text}</VerseExcerpt>
+      <VerseExcerpt>{verse.text}</VerseExcerpt>
     </Card>
   );
 }
@@ -49,7 +49,6 @@ export function NoteEditor({route}) {
         />
       }
       testID="noteEditor">
-      <VerseCard translationId={translationId} location={localLocation} />
       {editor.isLoaded ? (
         <TextField
           multiline
@@ -70,6 +69,7 @@ export function NoteEditor({route}) {
       ) : (
         <LoadingState />
       )}
+      <VerseCard translationId={translationId} location={localLocation} />
       {editor.hasDraft && (
         <Button
           variant="text"
@@ -105,4 +105,4 @@ export function NoteEditor({route}) {
 }
 
 // The limit keeps a long note's caret and error message above the keyboard.
-const styles = StyleSheet.create({input: {maxHeight: 220, minHeight: 180}});
+const styles = StyleSheet.create({input: {maxHeight: 220, minHeight: 150}});

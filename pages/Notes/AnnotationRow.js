@@ -14,7 +14,7 @@ import {AppText} from '../../components/text/AppText.js';
 import {useToast} from '../../logic/app/toasts.js';
 import {getText} from '../../logic/localization/index.js';
 import {useAnnotationActions} from '../../logic/reader/useAnnotations.js';
-import {CORNER_RADIUS, SPACING} from '../../styles/metrics.js';
+import {CORNER_RADIUS, MIN_TARGET_SIZE, SPACING} from '../../styles/metrics.js';
 import {createThemedStyles, useTheme} from '../../styles/theme.js';
 import {SwipeToDelete} from './SwipeToDelete.js';
 
@@ -130,7 +130,12 @@ export const AnnotationRow = memo(function AnnotationRow({
 
 const useStyles = createThemedStyles((colors) => ({
   card: {gap: 0, padding: 0},
-  body: {gap: 6, minHeight: 44, paddingHorizontal: 14, paddingTop: SPACING.md},
+  body: {
+    gap: 6,
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: 14,
+    paddingTop: SPACING.md,
+  },
   pressed: {opacity: 0.65},
   note: {
     backgroundColor: colors.page,

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {formatReference} from '@threefold/rules/references.js';
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {IconButton} from '../../components/buttons/IconButton.js';
 import {Touchable} from '../../components/buttons/Touchable.js';
 import {Icon} from '../../components/graphics/Icon.js';
@@ -9,14 +9,18 @@ import {AppText} from '../../components/text/AppText.js';
 import {useServices} from '../../logic/app/dataLayerContext.js';
 import {getText} from '../../logic/localization/index.js';
 
-const TITLE_TEXT_PROPS = {
-  variant: 'title',
-  isHeading: false,
-  maxFontSizeMultiplier: 1.4,
-};
+const MIN_FULL_TITLE_WIDTH = 360;
 
 /** A long book name is shortened, so that the chapter number always shows. */
 export function ChapterTitle({book, chapter, onOpenSheet, testID}) {
+  const {width} = useWindowDimensions();
+  const textProps = {
+    variant: width < MIN_FULL_TITLE_WIDTH ? 'strong' : 'title',
+    isHeading: false,
+    maxFontSizeMultiplier: 1.4,
+    numberOfLines: 1,
+  };
+
   return (
     <Touchable
       aria-label={getText('reader.choosePassage', {
@@ -25,10 +29,12 @@ export function ChapterTitle({book, chapter, onOpenSheet, testID}) {
       onPress={() => onOpenSheet('picker')}
       style={styles.title}
       testID={`${testID}.title`}>
-      <AppText {...TITLE_TEXT_PROPS} numberOfLines={1} style={styles.book}>
+      <AppText {...textProps} style={styles.book}>
         {book}
       </AppText>
-      <AppText {...TITLE_TEXT_PROPS}> {chapter}</AppText>
+      <AppText {...textProps} style={styles.chapter}>
+        &nbsp;{chapter}
+      </AppText>
       <Icon name="arrow-drop-down" />
     </Touchable>
   );
@@ -96,4 +102,5 @@ export function ContinueHereButton({location}) {
 const styles = StyleSheet.create({
   title: {alignItems: 'center', flexDirection: 'row'},
   book: {flexShrink: 1},
+  chapter: {flexShrink: 0},
 });

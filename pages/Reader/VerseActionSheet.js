@@ -1,19 +1,17 @@
-import {HIGHLIGHT_COLOURS} from '@threefold/rules/annotations/schemas.js';
 import {formatReference} from '@threefold/rules/references.js';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/buttons/Button.js';
-import {IconButton} from '../../components/buttons/IconButton.js';
 import {Touchable} from '../../components/buttons/Touchable.js';
 import {Icon} from '../../components/graphics/Icon.js';
 import {Card} from '../../components/layout/Card.js';
 import {Row} from '../../components/layout/Flex.js';
 import {Sheet} from '../../components/popups/Sheet.js';
-import {ColourSwatch} from '../../components/reader/ColourSwatch.js';
 import {Notice} from '../../components/states/Notice.js';
 import {AppText} from '../../components/text/AppText.js';
 import {getErrorMessage} from '../../logic/app/errorMessages.js';
 import {getText} from '../../logic/localization/index.js';
 import {SPACING} from '../../styles/metrics.js';
+import {HighlightPicker} from './HighlightPicker.js';
 import {useVerseActions} from './useVerseActions.js';
 
 function ActionButton({icon, labelKey, ...touchableProps}) {
@@ -29,34 +27,15 @@ function ActionButton({icon, labelKey, ...touchableProps}) {
 
 function VerseActions({onCompare, ...verseProps}) {
   const actions = useVerseActions(verseProps);
-  const {highlight, note, bookmark, error} = actions;
+  const {note, bookmark, error} = actions;
 
   return (
     <>
       <Notice isError message={error && getErrorMessage(error)} />
-      <Row
-        isWrapping
-        gap="sm"
-        role="group"
-        aria-label={getText('reader.actions.highlight')}>
-        {HIGHLIGHT_COLOURS.map((colour) => (
-          <ColourSwatch
-            key={colour}
-            colour={colour}
-            isSelected={highlight?.colour === colour}
-            onPress={() => actions.toggleHighlight(colour)}
-            testID={`verseActions.${colour}`}
-          />
-        ))}
-        <IconButton
-          variant="outlined"
-          icon="format-color-reset"
-          label={getText('reader.actions.removeHighlight')}
-          disabled={!highlight}
-          onPress={() => actions.toggleHighlight(highlight.colour)}
-          testID="verseActions.removeHighlight"
-        />
-      </Row>
+      <HighlightPicker
+        location={verseProps.location}
+        onChange={actions.setHighlight}
+      />
       {note && (
         <Card
           onPress={actions.openNoteEditor}

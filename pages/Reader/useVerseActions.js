@@ -4,8 +4,8 @@ import {useState} from 'react';
 import {useServices} from '../../logic/app/dataLayerContext.js';
 import {getText} from '../../logic/localization/index.js';
 import {
+  useAnnotation,
   useAnnotationActions,
-  useVerseAnnotations,
 } from '../../logic/reader/useAnnotations.js';
 
 /** `location` is verse `verseNumber` of `record`, in standard numbering. */
@@ -18,7 +18,8 @@ export function useVerseActions({
 }) {
   const navigation = useNavigation();
   const {share} = useServices();
-  const {highlight, note, bookmark} = useVerseAnnotations(location);
+  const note = useAnnotation('note', location);
+  const bookmark = useAnnotation('bookmark', location);
   const {saveAnnotation, deleteAnnotation} = useAnnotationActions();
   const [error, setError] = useState(null);
 
@@ -32,15 +33,17 @@ export function useVerseActions({
   }
 
   return {
-    highlight,
     note,
     bookmark,
     error,
-    toggleHighlight: (colour) =>
+    setHighlight: (colour) =>
       reportOutcome(
-        highlight?.colour === colour
-          ? deleteAnnotation(highlight)
-          : saveAnnotation({kind: 'highlight', ...location, colour}),
+        saveAnnotation({
+          kind: 'highlight',
+          ...location,
+          colour,
+          isDeleted: colour === null,
+        }),
       ),
     toggleBookmark: () =>
       reportOutcome(

@@ -3,6 +3,7 @@ import {after, afterEach, before, beforeEach, test} from 'node:test';
 import {listDownloadedBooks} from '../../../data/reader/downloads.js';
 import {
   createChapterQuery,
+  preloadCachedBook,
   refreshChapter,
 } from '../../../data/reader/scriptureQueries.js';
 import {createReaderDevice} from '../../support/readerDevice.js';
@@ -90,6 +91,17 @@ test('refreshChapter replaces a cached copy of an older revision', async () => {
   await refreshChapter(phone.account, RUTH_2);
 
   assert.deepEqual(await loadChapter(RUTH_2), record);
+});
+
+test('preloading a book reads its cached chapters and requests no others', async () => {
+  const {account} = phone;
+  phone.services.storage.rows.set(RUTH_2_KEY, JSON.stringify(record));
+
+  await preloadCachedBook(account, RUTH_2, new AbortController().signal);
+
+  const {queryKey} = createChapterQuery(account, RUTH_2);
+  assert.deepEqual(account.queryClient.getQueryData(queryKey), record);
+  assert.deepEqual(listScripturePaths(), []);
 });
 
 test('a downloaded chapter loads offline', async () => {
