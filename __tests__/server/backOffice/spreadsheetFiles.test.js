@@ -99,6 +99,12 @@ test('reads exactly the maximum number of rows', async () => {
 });
 
 for (const [name, createContents, expectedMessage] of [
+  [
+    'a workbook with an error cell',
+    () =>
+      createWorkbookFromXml('<row r="2"><c r="B2" t="e"><v>#N/A</v></c></row>'),
+    /Cell B2 .* holds an error/,
+  ],
   ['an empty file', () => '', /can’t find the headings/],
   ['a header without rows', () => 'Statement,Answer\n', /no rows/],
   [

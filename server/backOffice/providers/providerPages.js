@@ -49,9 +49,11 @@ export function createProviderPages({providers}) {
       sources: splitWebAddresses(form.sources),
     };
     const key = getProviderKey(form);
-    const hasDuplicate = (await providers.listProviders()).some(
-      (other) => other.id !== id && getProviderKey(other) === key,
+    const matches = (await providers.listProviders()).filter(
+      (provider) => getProviderKey(provider) === key,
     );
+    const hasDuplicate =
+      matches.length > 0 && !matches.some((provider) => provider.id === id);
     return parseFields(providerInputSchema, input, {
       ...(!form.country && {country: 'Choose a country.'}),
       ...(hasDuplicate && {

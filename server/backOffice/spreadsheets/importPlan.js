@@ -30,8 +30,12 @@ function listDifferences(columns, storedRow, row) {
 /** Pairs each record with its stored row, by id and else by key, or with a `problem`. */
 function matchRecords(sheet, records, storedRows) {
   const storedById = new Map(storedRows.map((row) => [row.id, row]));
+  // A later release can ship a row that an editor has already added. Sorting
+  // makes the preview and the import choose the same one of the two.
   const storedByKey = new Map(
-    storedRows.map((row) => [sheet.getKey(row), row]),
+    storedRows
+      .toSorted((first, second) => (first.id < second.id ? -1 : 1))
+      .map((row) => [sheet.getKey(row), row]),
   );
   const rowNumbersByKey = new Map();
   const rowNumbersById = new Map();

@@ -4,7 +4,7 @@ import {HttpError} from '../../http/errors.js';
 import {formatList} from '../text.js';
 import {findHeader, isBlankCell} from './header.js';
 import {createFileError} from './limits.js';
-import {assertWorkbookWithinLimits} from './workbookLimits.js';
+import {assertReadableWorkbook} from './workbookScan.js';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
 
@@ -14,7 +14,7 @@ export function isWorkbook(bytes) {
 
 async function readWorksheets(bytes) {
   try {
-    await assertWorkbookWithinLimits(bytes);
+    await assertReadableWorkbook(bytes);
     return await readExcelFile(bytes);
   } catch (error) {
     throw error instanceof HttpError

@@ -38,9 +38,10 @@ export function createQuestionPages({trivia, scripture}) {
 
   async function hasDuplicate(statement, ownId) {
     const key = createMatchKey(statement);
-    return (await trivia.listQuestions()).some(
-      (other) => other.id !== ownId && createMatchKey(other.statement) === key,
+    const matches = (await trivia.listQuestions()).filter(
+      (question) => createMatchKey(question.statement) === key,
     );
+    return matches.length > 0 && !matches.some(({id}) => id === ownId);
   }
 
   async function parseQuestion(form, id) {

@@ -13,6 +13,7 @@ const MAX_GRID_CELL_COUNT = 2_500_000;
 
 const ROW_OR_CELL_TAG_PATTERN = /<(?:[\w.-]+:)?(?:row|c)\s[^<>]*>/g;
 const ADDRESS_PATTERN = /\sr\s*=\s*["']([A-Z]*)([^"']*)/;
+const ERROR_TYPE_ATTRIBUTE = ' t="e"';
 
 function createOversizedError() {
   return createFileError(
@@ -27,15 +28,23 @@ function getColumnNumber(letters) {
   );
 }
 
-// The reader fills the whole grid up to the farthest value, so one cell at
-// XFD1048576 would make a tiny file exhaust the memory.
-function measureSheet(xml) {
+/**
+ * Returns the number of cells that the reader would allocate. It fills the grid
+ * up to the farthest value, so one cell at XFD1048576 would exhaust the memory.
+ */
+function scanWorksheet(xml) {
   const filledRowNumbers = new Set();
   let lastRow = 0;
   let lastFilledRow = 0;
   let lastFilledColumn = 0;
   for (const [tag] of xml.matchAll(ROW_OR_CELL_TAG_PATTERN)) {
     const [, letters = '', digits = ''] = ADDRESS_PATTERN.exec(tag) ?? [];
+    // The reader would return an error cell as an empty one.
+    if (tag.includes(ERROR_TYPE_ATTRIBUTE)) {
+      throw createFileError(
+        `Cell ${letters}${digits} on one of the sheets holds an error such as #N/A. Correct it or empty it.`,
+      );
+    }
     const rowNumber = Number(digits);
     lastRow = Math.max(lastRow, rowNumber);
     if (letters && !tag.endsWith('/>')) {
@@ -50,8 +59,8 @@ function measureSheet(xml) {
   return lastRow + lastFilledRow * lastFilledColumn;
 }
 
-/** Refuses a workbook that would take too much time or memory to parse. */
-export async function assertWorkbookWithinLimits(bytes) {
+/** Refuses a workbook that has an error cell, or would be too costly to parse. */
+export async function assertReadableWorkbook(bytes) {
   const archive = await yauzl.fromBufferPromise(bytes);
   if (archive.entryCount > MAX_ENTRY_COUNT) {
     throw createOversizedError();
@@ -65,7 +74,7 @@ export async function assertWorkbookWithinLimits(bytes) {
     }
     // yauzl fails the stream as soon as it exceeds the declared `uncompressedSize`.
     const xml = await readText(await archive.openReadStreamPromise(entry));
-    gridCellCount += xml.includes('sheetData') ? measureSheet(xml) : 0;
+    gridCellCount += xml.includes('sheetData') ? scanWorksheet(xml) : 0;
     if (Number.isNaN(gridCellCount) || gridCellCount > MAX_GRID_CELL_COUNT) {
       throw createOversizedError();
     }
