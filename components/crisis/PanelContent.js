@@ -1,12 +1,13 @@
 import {getCountryName} from '@threefold/rules/countries.js';
 import {isAbuseCrisis} from '@threefold/rules/providers/ordering.js';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useIsAppLocked} from '../../logic/accounts/appLock.js';
 import {useAccount} from '../../logic/app/session.js';
 import {getText} from '../../logic/localization/index.js';
 import {SPACING} from '../../styles/metrics.js';
 import {Button} from '../buttons/Button.js';
 import {Row} from '../layout/Flex.js';
+import {SheetScrollView} from '../popups/SheetScrollViews.js';
 import {AppText} from '../text/AppText.js';
 import {HelpLineList} from './HelpLineList.js';
 import {PanelContacts} from './PanelContacts.js';
@@ -54,7 +55,7 @@ export function PanelContent({
   const wording = isAbuseCrisis(crisisKind) ? 'abuse' : 'general';
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <SheetScrollView contentContainerStyle={styles.content}>
       <AppText variant="display" aria-level={1} maxFontSizeMultiplier={1.3}>
         {getText(`crisis.${wording}.title`)}
       </AppText>
@@ -71,7 +72,7 @@ export function PanelContent({
       <AppText variant="caption" color="muted" align="center">
         {getText('crisis.disclaimer')}
       </AppText>
-    </ScrollView>
+    </SheetScrollView>
   );
 }
 

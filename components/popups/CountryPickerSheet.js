@@ -1,7 +1,6 @@
 import {getCountryName, searchCountries} from '@threefold/rules/countries.js';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {FlatList} from 'react-native-actions-sheet';
 import {getText} from '../../logic/localization/index.js';
 import {SPACING} from '../../styles/metrics.js';
 import {Icon} from '../graphics/Icon.js';
@@ -9,6 +8,7 @@ import {SearchField} from '../inputs/SearchField.js';
 import {ListRow} from '../layout/ListRow.js';
 import {EmptyState} from '../states/EmptyState.js';
 import {Sheet} from './Sheet.js';
+import {SheetFlatList} from './SheetScrollViews.js';
 
 /** Until something is typed, the selected country comes first. */
 function listCountries(query, selectedCode) {
@@ -55,7 +55,7 @@ export function CountryPickerSheet({value, onSelect, onClose}) {
         style={styles.search}
         testID="countryPicker.search"
       />
-      <FlatList
+      <SheetFlatList
         data={listCountries(query, value)}
         keyExtractor={({code}) => code}
         renderItem={renderCountry}

@@ -1,6 +1,6 @@
 import {useEffect, useRef} from 'react';
 import {Keyboard, View} from 'react-native';
-import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
+import ActionSheet from 'react-native-actions-sheet';
 import {
   OverlayGroupProvider,
   useIsOverlayPresented,
@@ -10,6 +10,7 @@ import {CONTENT_COLUMN, SPACING} from '../../styles/metrics.js';
 import {createThemedStyles} from '../../styles/theme.js';
 import {IconButton} from '../buttons/IconButton.js';
 import {AppText} from '../text/AppText.js';
+import {SheetScrollView} from './SheetScrollViews.js';
 
 /**
  * A bottom sheet that is open while mounted, with no content of its own.
@@ -83,11 +84,11 @@ export function Sheet({
         />
       </View>
       {isScrollable ? (
-        <ScrollView
+        <SheetScrollView
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled">
           {children}
-        </ScrollView>
+        </SheetScrollView>
       ) : (
         children
       )}

@@ -1,7 +1,6 @@
 import {findBook} from '@threefold/rules/books.js';
 import {formatReference} from '@threefold/rules/references.js';
 import {useState} from 'react';
-import {ScrollView} from 'react-native-actions-sheet';
 import {getText} from '../../logic/localization/index.js';
 import {
   useCachedBookPreload,
@@ -14,6 +13,7 @@ import {Chip} from '../buttons/Chip.js';
 import {Row} from '../layout/Flex.js';
 import {Section} from '../layout/Section.js';
 import {Sheet} from '../popups/Sheet.js';
+import {SheetScrollView} from '../popups/SheetScrollViews.js';
 import {QueryState} from '../states/QueryState.js';
 import {BookList} from './BookList.js';
 import {TileGrid} from './TileGrid.js';
@@ -117,7 +117,7 @@ export function PassagePickerSheet({
 
   return (
     <Sheet title={title} isScrollable={false} onClose={onClose} testID="picker">
-      <ScrollView
+      <SheetScrollView
         key={title}
         contentContainerStyle={PAGE_CONTENT}
         keyboardShouldPersistTaps="handled">
@@ -142,7 +142,7 @@ export function PassagePickerSheet({
             onBack={() => setSelection({book})}
           />
         )}
-      </ScrollView>
+      </SheetScrollView>
     </Sheet>
   );
 }
