@@ -1,7 +1,8 @@
-import {useEffect, useState} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {useState} from 'react';
+import {View} from 'react-native';
 import {PIN_LENGTH} from '../../logic/accounts/appLock.js';
 import {useToast} from '../../logic/app/toasts.js';
+import {useAnnouncement} from '../../logic/app/useAnnouncement.js';
 import {getText} from '../../logic/localization/index.js';
 import {SPACING} from '../../styles/metrics.js';
 import {createThemedStyles} from '../../styles/theme.js';
@@ -43,11 +44,7 @@ export function PinPad({title, error, onComplete, testID}) {
   const {showError} = useToast();
   const [digits, setDigits] = useState('');
 
-  useEffect(() => {
-    if (error) {
-      AccessibilityInfo.announceForAccessibility(error);
-    }
-  }, [error]);
+  useAnnouncement(error);
 
   async function appendDigit(digit) {
     const pin = digits + digit;

@@ -1,9 +1,9 @@
 import {listAlertingContacts} from '@threefold/rules/circle/alerts.js';
-import {useEffect} from 'react';
-import {AccessibilityInfo, ScrollView, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useIsAppLocked} from '../../logic/accounts/appLock.js';
 import {useServices} from '../../logic/app/dataLayerContext.js';
 import {useToast} from '../../logic/app/toasts.js';
+import {useAnnouncement} from '../../logic/app/useAnnouncement.js';
 import {useNow} from '../../logic/app/useNow.js';
 import {formatTimeAgo} from '../../logic/circle/timeAgo.js';
 import {
@@ -89,9 +89,7 @@ function ContactAlert({contact, waitingCount}) {
       getText('circle.banner.othersWaiting', {count: waitingCount}),
   ];
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View role="alert" style={styles.banner} testID="alertBanner">

@@ -1,3 +1,4 @@
+import {useAnnouncement} from '../../logic/app/useAnnouncement.js';
 import {getText} from '../../logic/localization/index.js';
 import {Button} from '../buttons/Button.js';
 import {AppText} from '../text/AppText.js';
@@ -32,6 +33,7 @@ export function AlertStatus({
   sender: {statusMessage, hasFailed},
   ...textProps
 }) {
+  useAnnouncement(hasFailed ? statusMessage : null);
   if (!statusMessage) {
     return null;
   }
@@ -40,7 +42,7 @@ export function AlertStatus({
     <AppText
       variant="caption"
       color={hasFailed ? 'error' : 'teal'}
-      aria-live="polite"
+      aria-live={hasFailed ? undefined : 'polite'}
       {...textProps}>
       {statusMessage}
     </AppText>

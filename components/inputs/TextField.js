@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {TextInput, View} from 'react-native';
+import {useAnnouncement} from '../../logic/app/useAnnouncement.js';
 import {getText} from '../../logic/localization/index.js';
 import {CORNER_RADIUS, SPACING} from '../../styles/metrics.js';
 import {createThemedStyles, useTheme} from '../../styles/theme.js';
@@ -48,6 +49,7 @@ export function TextField({
   const {name: themeName, colors} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  useAnnouncement(error);
 
   return (
     <Column gap="xs" style={style}>

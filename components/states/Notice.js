@@ -1,3 +1,4 @@
+import {useAnnouncement} from '../../logic/app/useAnnouncement.js';
 import {CORNER_RADIUS, SPACING} from '../../styles/metrics.js';
 import {createThemedStyles} from '../../styles/theme.js';
 import {Icon} from '../graphics/Icon.js';
@@ -7,6 +8,7 @@ import {AppText} from '../text/AppText.js';
 /** An inline message. Renders nothing without `message`. */
 export function Notice({message, isError = false, icon, testID, children}) {
   const styles = useStyles();
+  useAnnouncement(isError ? message : null);
   if (!message) {
     return null;
   }
@@ -14,7 +16,7 @@ export function Notice({message, isError = false, icon, testID, children}) {
   return (
     <Row
       role={isError ? 'alert' : undefined}
-      aria-live="polite"
+      aria-live={isError ? undefined : 'polite'}
       style={[styles.notice, isError && styles.error]}
       testID={testID}>
       <Icon

@@ -1,5 +1,4 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {useAnnouncement} from '../../logic/app/useAnnouncement.js';
 import {getText} from '../../logic/localization/index.js';
 import {formatVerdict} from '../../logic/play/feedbackText.js';
 
@@ -19,11 +18,5 @@ function formatAnnouncement({answers, endReason}, question) {
 
 /** Reads out each verdict and the next card, so focus can stay on the buttons. */
 export function useGameAnnouncements(game, question) {
-  const announcement = formatAnnouncement(game, question);
-
-  useEffect(() => {
-    if (announcement) {
-      AccessibilityInfo.announceForAccessibility(announcement);
-    }
-  }, [announcement]);
+  useAnnouncement(formatAnnouncement(game, question));
 }
