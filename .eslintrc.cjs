@@ -41,6 +41,77 @@ const importZones = [
   })),
 ];
 
+// Node and Chromium have these, so no test or preview would reveal their use.
+const HERMES_MESSAGE =
+  'React Native on Hermes lacks it or implements it in part.';
+const UNSUPPORTED_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'document',
+  'FinalizationRegistry',
+  'Iterator',
+  'localStorage',
+  'navigator',
+  'structuredClone',
+  'TextDecoder',
+  'URL',
+  'window',
+];
+const UNSUPPORTED_STATIC_MEMBERS = {
+  AbortSignal: ['abort', 'any', 'timeout'],
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try', 'withResolvers'],
+  RegExp: ['escape'],
+};
+const UNSUPPORTED_METHODS = [
+  'isWellFormed',
+  'throwIfAborted',
+  'toSorted',
+  'toWellFormed',
+];
+
+const phoneRuntimeRules = {
+  'no-restricted-globals': [
+    'error',
+    ...UNSUPPORTED_GLOBALS.map((name) => ({name, message: HERMES_MESSAGE})),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...Object.entries(UNSUPPORTED_STATIC_MEMBERS).flatMap(
+      ([object, properties]) =>
+        properties.map((property) => ({
+          object,
+          property,
+          message: HERMES_MESSAGE,
+        })),
+    ),
+    ...UNSUPPORTED_METHODS.map((property) => ({
+      property,
+      message: HERMES_MESSAGE,
+    })),
+  ],
+  'no-restricted-imports': [
+    'error',
+    {
+      name: 'react-native-actions-sheet',
+      importNames: ['FlatList', 'ScrollView'],
+      message: 'Use components/popups/SheetScrollViews.js.',
+    },
+  ],
+};
+
 module.exports = {
   root: true,
   extends: ['@react-native'],
@@ -76,8 +147,9 @@ module.exports = {
       ),
       rules: {
         'no-console': 'error',
-        'no-restricted-globals': ['error', 'window', 'document', 'navigator'],
+        ...phoneRuntimeRules,
       },
     },
+    {files: ['rules/**'], rules: phoneRuntimeRules},
   ],
 };
