@@ -54,6 +54,10 @@ for (const cell of ['2025-02-30', 45688, 'January 2025', 'yesterday']) {
   });
 }
 
+test('refuses a cell of a million characters', () => {
+  assert.throws(() => readText('a'.repeat(1_000_000)), /too much text/);
+});
+
 test('reads each spelling of a boolean', () => {
   assert.deepEqual(
     ['TRUE', ' yes ', 1, '1.0', true].map(readBoolean),

@@ -1,5 +1,6 @@
 import {createMatchKey, formatList, normalizeLine} from '../text.js';
 import {unescapeText} from './cellEscaping.js';
+import {MAX_CELL_LENGTH} from './limits.js';
 
 // A cell is a string or, from a workbook, also a number, boolean, Date or null.
 
@@ -15,6 +16,9 @@ export function readText(cell) {
     throw new CellError(
       'The spreadsheet turned this into a date. Format the column as Text and type it again.',
     );
+  }
+  if (String(cell).length > MAX_CELL_LENGTH) {
+    throw new CellError('This cell holds far too much text. Shorten it.');
   }
   const text = normalizeLine(String(cell ?? ''));
   if (FORMULA_ERROR_PATTERN.test(text)) {

@@ -6,6 +6,7 @@ import {
   createTooManyRowsError,
   MAX_DATA_ROW_COUNT,
   MAX_LEADING_ROW_COUNT,
+  MAX_ROW_NUMBER,
 } from './limits.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -20,6 +21,9 @@ function parseRows(text, delimiter, maxRowCount) {
     delimiter,
     newline: '\n',
     step({data: cells, errors}, parser) {
+      if (rowNumber > MAX_ROW_NUMBER) {
+        throw createTooManyRowsError();
+      }
       rowNumber += 1;
       if (!cells.every(isBlankCell)) {
         rows.push({rowNumber, cells, hasQuoteError: errors.length > 0});
