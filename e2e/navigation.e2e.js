@@ -15,7 +15,7 @@ for (const tabId of ['read', 'learn', 'reflect', 'play', 'circle']) {
     await page.getByTestId(`tabs.${tabId}`).click();
     await expect(page.getByRole('heading', {name: 'Threefold'})).toBeHidden();
 
-    await page.getByRole('button', {name: 'Home'}).click();
+    await page.getByRole('button', {name: 'Home', exact: true}).click();
 
     await expect(page.getByRole('heading', {name: 'Threefold'})).toBeVisible();
   });
