@@ -1,6 +1,7 @@
-import {attributeQuotations, hasArchaicWording} from './attribution.js';
+import {attributeQuotations} from './attribution.js';
+import {hasArchaicWording} from './exemptions.js';
 import {findQuotations} from './findQuotations.js';
-import {findReferences} from './findReferences.js';
+import {findReferences, listExistingPassages} from './findReferences.js';
 import {REFERENCE_MASK, indexSpans, maskSpans} from './spans.js';
 import {splitComparableWords} from './wordMatching.js';
 
@@ -15,23 +16,27 @@ async function isSummary({form, words}, passages, lookup) {
   return !(await lookup.isQuotedFrom(passages, opening));
 }
 
-async function getQuotationStatus(quotation, lookup) {
+/** Returns `{status}`, with a `correction` where the cited verses can replace the words. */
+async function verifyQuotation(quotation, lookup) {
   const {attribution, words} = quotation;
   if (attribution === null) {
-    return 'not-scripture';
+    return {status: 'not-scripture'};
   }
-  const passages = attribution
-    .filter(({exists}) => exists)
-    .map(({passage}) => passage);
+  const passages = listExistingPassages(attribution);
   if (attribution.length > 0 && passages.length === 0) {
-    return 'unverified';
+    return {status: 'unverified'};
   }
   if (await isSummary(quotation, passages, lookup)) {
-    return 'not-scripture';
+    return {status: 'not-scripture'};
   }
-  return (await lookup.isQuotedFrom(passages, words))
-    ? 'verified'
-    : 'unverified';
+  if (await lookup.isQuotedFrom(passages, words)) {
+    return {status: 'verified'};
+  }
+  return {
+    status: 'unverified',
+    correction:
+      passages.length === 1 ? lookup.findCorrection(passages[0], words) : null,
+  };
 }
 
 /** Finds and checks every reference and quotation of `text`. */
@@ -53,7 +58,7 @@ export async function analyzeText(text, {lookup, memberWords, topicPassage}) {
   for (const quotation of attributeQuotations(document, found.quotations)) {
     quotations.push({
       ...quotation,
-      status: await getQuotationStatus(quotation, lookup),
+      ...(await verifyQuotation(quotation, lookup)),
     });
   }
   return {...document, quotations};

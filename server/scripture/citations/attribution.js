@@ -1,43 +1,43 @@
 import {
-  ARCHAIC,
-  CITING,
   CONNECTOR,
-  DENIAL_AFTER,
-  DENIAL_BEFORE,
   DIRECT_LEAD_IN,
   DIRECT_LEAD_OUT,
-  FOLLOWING_SOURCE,
-  NEW_CLAUSE,
+  LEAD_OUT_BOUNDARY,
   PERSONAL_CUES,
   PRONOUN_LEAD_IN,
-  RETELLING,
+  SAME_PASSAGE_LEAD_IN,
   SCRIPTURE_CUES,
   SOURCE_STATEMENT,
+  SUGGESTED_VERSE,
 } from './cues.js';
 import {
+  hasArchaicWording,
+  hasOtherAuthor,
+  isDisclaimed,
+  isIncidental,
+} from './exemptions.js';
+import {
   describeContext,
+  findFollowingSource,
   findLastMatchEnd,
+  listAdjacentReferences,
   listLastReferences,
 } from './quotationContext.js';
 import {findPreviousSentence} from './sentences.js';
-import {matchAt} from './spans.js';
 
 // An attribution is the list of references at which a quotation must be found.
 // It is empty for Scripture in general, and null for anybody else's words.
 
-const MAX_TERM_WORD_COUNT = 2;
-
-export function hasArchaicWording(words) {
-  return ARCHAIC.test(words);
-}
-
 /** Attributes a quotation whose own sentence names no source. */
 function attributeFromNeighbours(document, quotation, context, previous) {
-  const {maskedText, listReferences} = document;
-  const {sentenceStart, sentenceEnd, leadIn} = context;
-  const followingSource = matchAt(FOLLOWING_SOURCE, maskedText, sentenceEnd);
-  if (followingSource) {
-    return listReferences(sentenceEnd, sentenceEnd + followingSource[0].length);
+  const {maskedText} = document;
+  const {sentenceStart, leadIn} = context;
+  const followingReferences = findFollowingSource(document, context);
+  if (followingReferences) {
+    return followingReferences;
+  }
+  if (hasOtherAuthor(quotation, context)) {
+    return null;
   }
   const isBare = CONNECTOR.test(leadIn) && quotation.form !== 'emphasized';
   if (isBare || PRONOUN_LEAD_IN.test(leadIn)) {
@@ -60,38 +60,13 @@ function attributeFromNeighbours(document, quotation, context, previous) {
       findLastMatchEnd(sentence, SCRIPTURE_CUES) > personalCueEnd
     ) {
       const namesSamePassage =
-        leadIn === '' || /^it (?:says|reads)/i.test(leadIn);
+        leadIn === '' || SAME_PASSAGE_LEAD_IN.test(leadIn);
       return namesSamePassage ? listLastReferences(document, span) : [];
     }
   }
-  return quotation.form === 'block' || hasArchaicWording(quotation.words)
-    ? []
-    : null;
-}
-
-function isDisclaimed(document, {words}, {leadIn, leadOut}) {
-  // The member's own John: When John said "you never listen"…
-  const isRetold = RETELLING.test(leadIn) && document.isMemberText(words);
-  const opensClause =
-    NEW_CLAUSE.test(leadIn) &&
-    /^ \p{L}/u.test(leadOut) &&
-    !DIRECT_LEAD_OUT.test(leadOut);
-  return isRetold || opensClause || DENIAL_BEFORE.test(leadIn);
-}
-
-/** A term, an echo of the member or plain emphasis, with no verb of quoting. */
-function isIncidental(document, {form, words}, {leadIn, leadOut}) {
-  const isTerm =
-    form !== 'block' &&
-    words.split(' ').length <= MAX_TERM_WORD_COUNT &&
-    !SOURCE_STATEMENT.test(leadIn);
-  const isEcho =
-    form === 'marked' && document.isMemberText(words) && !CITING.test(leadIn);
-  const isEmphasis =
-    form === 'emphasized' &&
-    !PRONOUN_LEAD_IN.test(leadIn) &&
-    !hasArchaicWording(words);
-  return isTerm || isEcho || isEmphasis || DENIAL_AFTER.test(leadOut);
+  const isUnexplainedBlock =
+    quotation.form === 'block' && !document.isMemberText(quotation.words);
+  return isUnexplainedBlock || hasArchaicWording(quotation.words) ? [] : null;
 }
 
 function attributeQuotation(document, quotation, previous) {
@@ -102,7 +77,8 @@ function attributeQuotation(document, quotation, previous) {
   const scriptureCueEnd = findLastMatchEnd(leadIn, SCRIPTURE_CUES);
   const isPersonal =
     findLastMatchEnd(leadIn, PERSONAL_CUES) >= Math.max(scriptureCueEnd, 0) &&
-    !SOURCE_STATEMENT.test(leadIn);
+    !SOURCE_STATEMENT.test(leadIn) &&
+    !SUGGESTED_VERSE.test(leadIn);
   // Suggested words may mention a passage: Try "Can we read Psalm 23?"
   if (ownReferences.length > 0 && (quotation.hasCitation || !isPersonal)) {
     return ownReferences;
@@ -123,13 +99,14 @@ function attributeQuotation(document, quotation, previous) {
       start: leadInStart,
       end: start,
     });
-    return leadInReferences.length === 0 && DIRECT_LEAD_OUT.test(leadOut)
+    if (leadInReferences.length > 0) {
+      return leadInReferences;
+    }
+    return DIRECT_LEAD_OUT.test(leadOut)
       ? leadOutReferences
-      : leadInReferences;
+      : listAdjacentReferences(document, context);
   }
-  const [leadOutClause] = leadOut.split(
-    /;|\w \(see |\b(?:but|and|yet|while|so)\b/,
-  );
+  const [leadOutClause] = leadOut.split(LEAD_OUT_BOUNDARY);
   if (isDirect || findLastMatchEnd(leadOutClause, SCRIPTURE_CUES) >= 0) {
     return leadOutReferences;
   }

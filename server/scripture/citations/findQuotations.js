@@ -6,9 +6,11 @@ import {
   sortSpans,
 } from './spans.js';
 import {
+  ADAPTATION_CUE,
   ARCHAIC_WORD,
   CITING_VERB,
   MISATTRIBUTED_SAYING,
+  PARAPHRASING_VERB,
   SAYING_VERB,
   SCRIPTURE_SOURCE,
   SCRIPTURE_SPEAKER,
@@ -46,6 +48,13 @@ const QUOTATION_FORMS = [
       /(?<![\p{L}\d.,!?])['‘](?<words>\p{L}(?:[^'‘’\n]|(?<=\p{L})['’](?=\p{L})|(?<=s)['’](?= \p{L})){1,900})['’](?!\p{L})/gu,
   },
   {
+    // A short bold label that opens a line and precedes its reference.
+    form: 'labelled',
+    pattern: createPattern(
+      `(?<=^(?:[-*•] |\\d+[.)] )?)\\*\\*(?<words>[\\p{L}'’]+(?: [\\p{L}'’]+){2,4}\\.?)\\*\\*(?= \\(${REFERENCE_MASK})`,
+    ),
+  },
+  {
     form: 'emphasized',
     pattern: createPattern(
       `(?<![\\p{L}\\d*_${REFERENCE_MASK}])(?<marker>\\*{1,3}|_{1,3}|\`)(?<words>\\p{L}[^*_\`\\n${REFERENCE_MASK}${QUOTATION_MASK}]{1,900})(?<![ :])\\k<marker>`,
@@ -54,7 +63,7 @@ const QUOTATION_FORMS = [
   {
     form: 'unmarked',
     pattern: createPattern(
-      `(?<=[:,—][*_]{0,3}\\s{0,3})(?<=(?:(?:(?:${SOURCE}|${SPEAKER}) ${SAYING_VERB}|${SOURCE} ${CITING_VERB}|it is written|it says(?= in))${VERB_COMPLEMENT}(?::| ?—)|(?:(?<!(?:,|\\bas) ${REFERENCE_MASK}{0,99}|, the )${SOURCE} ${SAYING_VERB}|(?<!, )\\b(?:jesus|christ) ${SAYING_VERB}|it is written)${VERB_COMPLEMENT},)[*_]{0,3}\\s{0,3})(?!(?:and|but|so|then|though|however|in effect|in essence|which|not)\\b)${UNMARKED_WORDS}`,
+      `(?<=[:,—][*_]{0,3}\\s{0,3})(?<=(?:(?:(?:${SOURCE}|${SPEAKER}) ${SAYING_VERB}|${SOURCE} (?!${PARAPHRASING_VERB})${CITING_VERB}|it is written|it says(?= in))${VERB_COMPLEMENT}(?::| ?—)|(?:(?<!(?:,|\\bas) ${REFERENCE_MASK}{0,99}|, the )${SOURCE} ${SAYING_VERB}|(?<!, )\\b(?:jesus|christ) ${SAYING_VERB}|it is written)${VERB_COMPLEMENT},)[*_]{0,3}\\s{0,3})(?!(?:and|but|so|then|though|however|in effect|in essence|which|not)\\b)${UNMARKED_WORDS}`,
     ),
   },
   {
@@ -92,10 +101,10 @@ const QUOTATION_FORMS = [
 ];
 
 const TRAILING_CITATION = new RegExp(
-  `[,.]?\\s{0,2}[*_]{0,3}[(\\[](?!see|cf|compare)[^()\\n${REFERENCE_MASK}]{0,30}${REFERENCE_MASK}[^()\\]\\n]{0,200}[)\\]][*_]{0,3}` +
+  `[,.]?\\s{0,2}[*_]{0,3}[(\\[](?!see|cf|compare|${ADAPTATION_CUE})[^()\\n${REFERENCE_MASK}]{0,30}${REFERENCE_MASK}[^()\\]\\n]{0,200}[)\\]][*_]{0,3}` +
     `|[,.]?(?: ?-{1,2}|\\s{0,2}[—–―~]) ?(?:\\w+, )?${CITATION}(?! ?[\\w:])` +
     `|,?[ \\n]${CITATION}(?=\\.| *$)`,
-  'my',
+  'imy',
 );
 const NON_QUOTED_TEXT = new RegExp(
   `^[ >]*>|[(\\[—–―~-]? ?${CITATION}[)\\]:]?(?: says[,:]?)?|\\(${TRANSLATION_NAME}\\)|[*_]`,

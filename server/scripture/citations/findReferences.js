@@ -105,3 +105,8 @@ export function findReferences(text, topicPassage) {
     end: offsets[reference.end - 1].end,
   }));
 }
+
+/** Returns the passages of the checked `references` that the text store has. */
+export function listExistingPassages(references) {
+  return references.filter(({exists}) => exists).map(({passage}) => passage);
+}

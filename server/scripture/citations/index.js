@@ -31,6 +31,16 @@ function describeCheckedText({text, references, quotations}, problems) {
   };
 }
 
+/** Removes the empty list items, commas and blank space that a removal leaves. */
+function normalizeRepairedText(text) {
+  return text
+    .replace(/^(?:[-*•]|\d+[.)]) (?:\n|$)/gm, '')
+    .replace(/,(["”])\./g, '.$1')
+    .replace(/(?<! ) +$/gm, '')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+}
+
 /**
  * Returns `checkCitations(text, {memberTexts, topicPassage})`. It resolves to
  * `{text, citations, quotations, unverified, problems}`, where `text` holds no
@@ -73,11 +83,7 @@ export function createCitationChecker(store) {
         misquotations.length > 0
           ? removeQuotations(document, misquotations)
           : removeReferences(document);
-      text = repairedText
-        .replace(/^(?:[-*•]|\d+[.)]) (?:\n|$)/gm, '')
-        .replace(/(?<! ) +$/gm, '')
-        .replace(/\n{3,}/g, '\n\n')
-        .trim();
+      text = normalizeRepairedText(repairedText);
     }
     return describeCheckedText({text: '', references: [], quotations: []}, [
       ...problemsByText.values(),

@@ -1,6 +1,14 @@
-import {REFERENCE_LISTS} from './cues.js';
-import {findSentenceEnd, findSentenceStart} from './sentences.js';
-import {QUOTATION_MASK} from './spans.js';
+import {
+  FOLLOWING_SOURCE,
+  REFERENCE_LISTS,
+  SAME_PASSAGE_LEAD_IN,
+} from './cues.js';
+import {
+  findPreviousSentence,
+  findSentenceEnd,
+  findSentenceStart,
+} from './sentences.js';
+import {QUOTATION_MASK, matchAt} from './spans.js';
 
 export function findLastMatchEnd(text, pattern) {
   const match = [...text.matchAll(pattern)].at(-1);
@@ -20,6 +28,27 @@ export function listLastReferences({maskedText, listReferences}, {start, end}) {
     -1,
   );
   return match ? listReferences(start + match.index, end) : [];
+}
+
+/** Returns the references of a next sentence like "That is from John 3:16", or null. */
+export function findFollowingSource(
+  {maskedText, listReferences},
+  {sentenceEnd},
+) {
+  const source = matchAt(FOLLOWING_SOURCE, maskedText, sentenceEnd);
+  return source && listReferences(sentenceEnd, sentenceEnd + source[0].length);
+}
+
+/** Returns the references that the previous or next sentence gives for a quotation. */
+export function listAdjacentReferences(document, context) {
+  if (SAME_PASSAGE_LEAD_IN.test(context.leadIn)) {
+    const span = findPreviousSentence(
+      document.maskedText,
+      context.sentenceStart,
+    );
+    return listLastReferences(document, span);
+  }
+  return findFollowingSource(document, context) ?? [];
 }
 
 export function describeContext({maskedText}, quotation, previous) {

@@ -1,14 +1,20 @@
-import {formatReference} from '@threefold/rules/references.js';
+import {listExistingPassages} from './findReferences.js';
+import {
+  OMITTED_QUOTATION_NOTE,
+  formatReadingSuggestion,
+  formatStoredQuotation,
+} from './repairWording.js';
 import {findSentenceEnd, findSentenceStart} from './sentences.js';
-import {QUOTATION_MASK, REFERENCE_MASK, replaceSpans} from './spans.js';
+import {ANY_MASK, QUOTATION_MASK, matchAt, replaceSpans} from './spans.js';
 
 const CLAUSE_BOUNDARIES = new RegExp(
   `(?:; (?:and |but )?|, (?:and|but|so|yet|while|because) |(?<=${QUOTATION_MASK}\\.?) (?:and|but|so|yet|while) )(?![^()]{0,200}\\))`,
   'g',
 );
 const LIST_MARKER = /^(?:[-*•]|\d+[.)]) /;
-const MASKS = new RegExp(`[${REFERENCE_MASK}${QUOTATION_MASK}]`);
-const referenceListFormat = new Intl.ListFormat('en-GB');
+// A pronoun near the start of the next sentence needs something to refer to.
+const BACK_REFERENCE =
+  /\s+(?:\w+ ){0,2}(?:it|that|this(?! week)|these|those|both|he)\b/iy;
 
 /** Returns the clause around `quotation`, with the conjunctions at its ends. */
 function findClause(maskedText, quotation) {
@@ -22,7 +28,7 @@ function findClause(maskedText, quotation) {
   // What follows "and" stands alone only if it has a source of its own.
   const closing = [...after.matchAll(CLAUSE_BOUNDARIES)].find(
     (match) =>
-      /;|so|but|yet/.test(match[0]) || MASKS.test(after.slice(match.index)),
+      /;|so|but|yet/.test(match[0]) || ANY_MASK.test(after.slice(match.index)),
   );
   const markerLength = LIST_MARKER.exec(before)?.[0].length ?? 0;
   return {
@@ -30,6 +36,7 @@ function findClause(maskedText, quotation) {
     end: closing ? afterStart + closing.index + closing[0].length : sentenceEnd,
     hasClauseBefore: opening !== undefined,
     hasClauseAfter: closing !== undefined,
+    corrections: quotation.correction ? [quotation.correction] : [],
   };
 }
 
@@ -40,6 +47,7 @@ function mergeOverlappingClauses(clauses) {
     if (last && clause.start < last.end) {
       last.end = clause.end;
       last.hasClauseAfter = clause.hasClauseAfter;
+      last.corrections.push(...clause.corrections);
     } else {
       merged.push(clause);
     }
@@ -47,19 +55,33 @@ function mergeOverlappingClauses(clauses) {
   return merged;
 }
 
-function createEdit({text, maskedText, listReferences}, clause) {
-  const {start, end, hasClauseBefore, hasClauseAfter} = clause;
-  const citations = listReferences(start, end)
-    .filter(({exists}) => exists)
-    .map(({passage}) => formatReference(passage));
-  const parts = [];
-  if (hasClauseBefore) {
-    parts.push(maskedText[start - 1] === '.' ? '' : '.');
+/** Returns the sentences that replace `clause`. */
+function listReplacementSentences({text, listReferences}, clause) {
+  const {start, end, corrections} = clause;
+  const correctionsByPassage = new Map(
+    corrections.map((correction) => [correction.passage, correction]),
+  );
+  const sentences = [...correctionsByPassage.values()].map(
+    formatStoredQuotation,
+  );
+  const otherPassages = listExistingPassages(listReferences(start, end)).filter(
+    (passage) => !correctionsByPassage.has(passage),
+  );
+  if (otherPassages.length > 0) {
+    sentences.push(formatReadingSuggestion(otherPassages));
   }
-  if (citations.length > 0) {
-    parts.push(
-      `You can read ${referenceListFormat.format(new Set(citations))} for yourself.`,
-    );
+  if (sentences.length === 0 && matchAt(BACK_REFERENCE, text, end)) {
+    sentences.push(OMITTED_QUOTATION_NOTE);
+  }
+  return sentences;
+}
+
+function createEdit(document, clause) {
+  const {text, maskedText} = document;
+  const {start, end, hasClauseBefore, hasClauseAfter} = clause;
+  const parts = listReplacementSentences(document, clause);
+  if (hasClauseBefore) {
+    parts.unshift(maskedText[start - 1] === '.' ? '' : '.');
   }
   if (hasClauseAfter) {
     parts.push(text[end].toUpperCase());
@@ -74,8 +96,8 @@ function createEdit({text, maskedText, listReferences}, clause) {
 }
 
 /**
- * Removes each quotation with the clause that introduces it. A real reference
- * in that clause is kept in a sentence of its own.
+ * Removes each quotation with the clause that introduces it. Its `correction`,
+ * or else a real reference in that clause, is kept in a sentence of its own.
  */
 export function removeQuotations(document, quotations) {
   const clauses = mergeOverlappingClauses(

@@ -3,6 +3,7 @@
 
 export const REFERENCE_MASK = '\ue000';
 export const QUOTATION_MASK = '\ue001';
+export const ANY_MASK = new RegExp(`[${REFERENCE_MASK}${QUOTATION_MASK}]`);
 
 /** Applies non-overlapping `{start, end, replacement}` edits to `text`. */
 export function replaceSpans(text, edits) {

@@ -6,6 +6,7 @@ import {
 import {searchExactPhrase} from '../search/searchTranslation.js';
 import {
   containsFragments,
+  measureWordOverlap,
   splitFragments,
   splitComparableWords,
 } from './wordMatching.js';
@@ -14,6 +15,8 @@ import {
 const MAX_SCANNED_CHAPTERS = 5;
 const MAX_CANDIDATE_VERSES = 40;
 const ANCHOR_WORD_COUNT = 5;
+const MAX_CORRECTION_VERSE_COUNT = 3;
+const MIN_CORRECTION_OVERLAP = 0.3;
 
 /** Returns phrases of `quotedText` that are likely to lie within one verse. */
 function listAnchorPhrases(quotedText) {
@@ -100,5 +103,32 @@ export function createTextLookup(translations) {
       : searchPassages(passages, quotedText, fragments);
   }
 
-  return {hasPassage, isQuotedFrom};
+  /**
+   * Returns the stored `{text, passage, translationId}` closest to `quotedText`,
+   * or null if `passage` is too long to quote or says something else.
+   */
+  function findCorrection(passage, quotedText) {
+    const [closest] = translations
+      .filter(
+        (translation) =>
+          translation.getPassage(passage)?.length <= MAX_CORRECTION_VERSE_COUNT,
+      )
+      .map((translation) => ({
+        translation,
+        overlap: measureWordOverlap(quotedText, getWords(translation, passage)),
+      }))
+      .filter(({overlap}) => overlap >= MIN_CORRECTION_OVERLAP)
+      .sort((first, second) => second.overlap - first.overlap);
+    if (!closest) {
+      return null;
+    }
+    const verses = closest.translation.getPassage(passage);
+    return {
+      passage,
+      text: verses.map(({text}) => text).join(' '),
+      translationId: closest.translation.id,
+    };
+  }
+
+  return {hasPassage, isQuotedFrom, findCorrection};
 }

@@ -78,14 +78,23 @@ export const CITING_VERB = `(?:${SAYING_VERB}|${joinAlternatives(`
   counsels? assures? assured invites? encourages? instructs? exhorts? speaks?
   spoke asks asked answers answered replies replied adds added continues prays
   prayed sings sang cries cried calls describes offers praises explains notes
-  observes insists affirms records shows whispers confesses
+  observes insists affirms records shows whispers confesses observed noted
+  advised counsell?ed assured invited encouraged instructed exhorted explained
+  insisted affirmed recorded whispered confessed laments? lamented exclaims?
+  exclaimed concludes? concluded responds responded pleads pleaded reassures?
+  reassured cautions? cautioned testifies testified
 `)})`;
+
+/** Without quotation marks, what follows one of these is a summary. */
+export const PARAPHRASING_VERB = joinAlternatives(`
+  answers describes explains offers shows
+`);
 
 export const SCRIPTURE_SOURCE = joinAlternatives(`
   bible scriptures? god['’]s_(?:own_)?words? word_of_god his_word good_book
   the_word(?=_(?:says|tells|teaches|reminds|promises))
-  (?:old|new)_testament gospels? it_is_written kjv king_james
-  (?:the|this|that|one|another|a|next|same)_(?:verse|passage|psalm|proverb|commandment|beatitude)
+  (?:old|new)_testament gospels? it_is_written kjv king_james verse
+  (?:the|this|that|one|another|a|next|same)_(?:passage|psalm|proverb|commandment|beatitude|parable)
   proverbs psalms? ecclesiastes genesis exodus leviticus deuteronomy romans
   corinthians galatians ephesians philippians colossians thessalonians hebrews
   revelation lamentations song_of_(?:solomon|songs) sermon_on_the_mount
@@ -99,18 +108,20 @@ export const SCRIPTURE_SPEAKER = joinAlternatives(`
   solomon moses isaiah jeremiah ezekiel micah hosea amos habakkuk zephaniah
   zechariah malachi job ruth joshua samuel elijah hezekiah sirach tobit
   nehemiah ezra elisha abraham gideon jonah haggai obadiah nahum mordecai boaz
-  an_angel the_angel the_preacher heavenly_father
+  esther naomi an_angel the_angel the_preacher heavenly_father
 `);
 
 /** Introduces the member's own words, or words that they might use. */
 export const PERSONAL_SPEECH_CUE = joinAlternatives(`
-  you(?:['’]ve|['’]d|_[a-z]+){0,3}?_(?:say|said|wrote|write|mention(?:ed)?|ask(?:ed)?|tell|told|call(?:ed)?|describe(?:d)?|shared|put_it|pray|answer|reply|add|admit|text|offer|respond|whisper|try|begin|start|open|used)
+  you(?:['’]ve|['’]d|_[a-z]+){0,3}?_(?:say|said|wrote|write|mention(?:ed)?|ask(?:ed)?|tell|told|call(?:ed)?|describe(?:d)?|shared|put_it|pray|answer|reply|add|admit|text|offer|respond|whisper|try|begin|start|open|used|send)
   (?:try|practi[cs]e|by|of|than|from|without|before|simply|just|means?|keep|stop|avoid|consider|with|like)_(?:saying|asking|telling|praying|writing|thinking|admitting)
   (?:tell|ask|text|remind|say_to)(?:ing)?_(?:him|her|them|yourself|god|someone|your_[a-z]+)
   (?<=^|[,;:]_|\\b(?:and|or|then|to|just|simply|perhaps|maybe|can|could|might|may|we|people)_)(?:say|ask|try|swap|replace|admit)
   you(?:_[a-z]+){0,2}_(?:think|feel|felt|believe)(?:_like|_that)?(?=[,:]?$)
-  (?:a|this)_(?:[a-z]+_)?(?:prayer|question|apology|opener)(?:_[a-z]+){0,4}(?=:$)
-  (?:option|opener|start|example)_is(?=[,:]?$) (?:often|sometimes)_called(?=$)
+  (?<!\\b(?:asks|asked|prays|prayed)_)(?:a|this)_(?:[a-z]+_)?(?:prayer|question|apology|opener|message|note|script|draft)(?:_[a-z]+){0,4}(?=:$)
+  questions_(?:to|for)(?:_[a-z]+){1,3}(?=:$) let(?:['’]s|_us)_pray(?=[,:]$)
+  (?:option|opener|start|example|question|test)_(?:is|from)(?=[,:]?$)
+  (?:often|sometimes)_called(?=$)
   (?:how|what)_about(?=,?$) as_(?:simple|small|short|little)_as looks?_like
   sounds?_like (?:might|could)_be(?=[,:]?$)
   (?:if|when)_(?:she|they)_(?:says?|said) if_he_says
@@ -123,8 +134,13 @@ export const PERSONAL_SPEECH_CUE = joinAlternatives(`
 
 /** Says that some words are not Scripture. */
 export const DENIAL = joinAlternatives(`
-  (?:not|n['’]t|never|nowhere)(?:_actually|_really|_quite|_ever|_does_[a-z]+(?:_[a-z]+)?)?_(?:says?|said|promises?|promised|teach(?:es)?|means?|appears?|found|written|in_the_bible|in_scripture|from_the_bible|from_scripture|a_(?:bible_)?verse|biblical|scripture)
+  (?:not|n['’]t|never|nowhere)(?:_actually|_really|_quite|_ever|_does_[a-z]+(?:_[a-z]+)?)?_(?:says?|said|saying|promises?|promised|promising|teach(?:es)?|means?|appears?|found|written|in_the_bible|in_scripture|from_the_bible|from_scripture|a_(?:bible_)?verse|biblical|scripture)
   no_(?:such_)?verse misquot[a-z]+
+`);
+
+/** Links a reference to words that are not its own: "a prayer based on Psalm 23". */
+export const ADAPTATION_CUE = joinAlternatives(`
+  spirit_of inspired_by based_on drawn_from adapted_from light_of
 `);
 
 /** Sayings that are often taken for Scripture. */

@@ -6,6 +6,8 @@ const NEGATION =
 const MAX_OMITTED_WORD_COUNT = 80;
 // A longer omission is a whole clause, which takes its own negation with it.
 const MAX_NEGATING_WORD_COUNT = 3;
+// Shorter words are shared by unrelated verses.
+const MIN_SIGNIFICANT_WORD_LENGTH = 4;
 
 /** Splits `text` into lower-case words without punctuation or verse numbers. */
 export function splitComparableWords(text) {
@@ -18,6 +20,15 @@ export function splitFragments(quotedText) {
     .split(ELLIPSIS)
     .map(splitComparableWords)
     .filter((words) => words.length > 0);
+}
+
+/** Returns the fraction of the significant words of `quotedText` that `words` holds. */
+export function measureWordOverlap(quotedText, words) {
+  const significantWords = splitComparableWords(quotedText).filter(
+    (word) => word.length >= MIN_SIGNIFICANT_WORD_LENGTH,
+  );
+  const sharedWords = significantWords.filter((word) => words.includes(word));
+  return sharedWords.length / Math.max(significantWords.length, 1);
 }
 
 function findFragmentStarts(words, fragment) {
