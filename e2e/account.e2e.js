@@ -81,3 +81,26 @@ test('the other devices can be signed out', async ({phone: {page}, member}) => {
   await expect(page.getByTestId('devices.device')).toHaveCount(1);
   expect((await member.get('/me')).status).toBe(401);
 });
+
+test('a forgotten password is reset on the way to deleting the account', async ({
+  phone: {page},
+  member,
+  server,
+}) => {
+  const newPassword = 'a new passphrase';
+  await openSetting(page, 'deleteAccount');
+  await page.getByTestId('deleteAccount.password.reset').click();
+  await submitForm(page, 'passwordReset', {
+    code: await takeCode(server.mailbox, member.email),
+    newPassword,
+  });
+
+  await submitForm(page, 'deleteAccount', {
+    password: newPassword,
+    confirmation: 'DELETE',
+  });
+
+  await expect(page.getByTestId('welcome.notice')).toContainText(
+    'has been deleted',
+  );
+});

@@ -1,3 +1,4 @@
+import {VERDICT_DEADLINE_MS} from '../server/companion/providerRace.js';
 import {openNewChat, sendMessage, startChat} from './support/chatPage.js';
 import {expect, test} from './support/fixtures.js';
 
@@ -45,6 +46,23 @@ test('opens the panel on the classifier’s verdict', async ({
   await sendMessage(page, 'Things at home are not what people think.');
 
   await expect(page.getByTestId('crisisPanel')).toBeVisible();
+});
+
+test('opens the panel on a verdict that arrives after the reply', async ({
+  phone: {page},
+  server,
+}) => {
+  await startChat(page, 'Hello');
+  server.gateways.ai.enqueueVerdict(
+    {crisis: true, kind: 'abuse'},
+    {delayMs: VERDICT_DEADLINE_MS + 1000},
+  );
+
+  await sendMessage(page, 'Things at home are not what people think.');
+  await page.getByTestId('chat.reply').nth(1).waitFor();
+
+  await page.getByTestId('crisisPanel.close').click();
+  await expect(page.getByTestId('chat.replyHelp')).toBeVisible();
 });
 
 test('reveals no crisis in the list of conversations', async ({

@@ -3,7 +3,11 @@ import express from 'express';
 
 const NO_CRISIS_JSON = '{"crisis": false, "kind": null}';
 
-function createChatCompletion({text = null, stop = 'complete'}) {
+function createChatCompletion({
+  text = null,
+  stop = 'complete',
+  finishReason = 'stop',
+}) {
   const isRefusal = stop === 'refusal';
   return {
     id: 'chatcmpl-1',
@@ -18,7 +22,7 @@ function createChatCompletion({text = null, stop = 'complete'}) {
           content: text,
           refusal: isRefusal ? 'I cannot help with that.' : null,
         },
-        finish_reason: stop === 'truncated' ? 'length' : 'stop',
+        finish_reason: stop === 'truncated' ? 'length' : finishReason,
       },
     ],
     usage: {prompt_tokens: 10, completion_tokens: 10, total_tokens: 20},
@@ -64,12 +68,10 @@ export async function startAiProviderServer() {
       const scripted =
         body.model === 'verdict-model' ? responses.verdict : responses.reply;
       if (scripted.status) {
-        response
-          .status(scripted.status)
-          .json({
-            type: 'error',
-            error: {type: 'api_error', message: JSON.stringify(body)},
-          });
+        response.status(scripted.status).json({
+          type: 'error',
+          error: {type: 'api_error', message: JSON.stringify(body)},
+        });
       } else if (!scripted.isStalled) {
         response.json(createBody(scripted));
       }

@@ -48,12 +48,14 @@ export function CodeEntryPage({
           onPress={resending.run}
           testID={`${testID}.resend`}
         />
-        <Button
-          variant="text"
-          label={getText('accounts.code.changeRecipient')}
-          onPress={onChangeAddress}
-          testID={`${testID}.changeAddress`}
-        />
+        {onChangeAddress && (
+          <Button
+            variant="text"
+            label={getText('accounts.code.changeRecipient')}
+            onPress={onChangeAddress}
+            testID={`${testID}.changeAddress`}
+          />
+        )}
       </Column>
     </FormPage>
   );

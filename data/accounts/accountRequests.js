@@ -13,6 +13,8 @@ export function createAccountRequests(session, {api, outbox, services}) {
     requestPhoneCode: (values) => api.post('/me/phone/code', values),
     confirmPhone: (values) => storeUser(api.post('/me/phone/confirm', values)),
     changePassword: (values) => api.put('/me/password', values),
+    resetPassword: (values) =>
+      storeUser(api.post('/me/password/reset', values)),
     signOutDevice: (sessionId) => api.delete(`/me/sessions/${sessionId}`),
     signOutOtherDevices: () => api.delete('/me/sessions'),
 

@@ -15,6 +15,8 @@ export function getProviderQuery({api}) {
   return queryOptions({
     queryKey: ['companion', 'provider'],
     queryFn: () => api.get('/companion'),
+    // The consent sheet must name the current provider.
+    staleTime: 0,
   });
 }
 

@@ -1,5 +1,9 @@
 import {CONVERSATIONS_KEY, getMessagesKey, updatePages} from './queries.js';
-import {removeUnsentMessages, setAttemptState} from './unsentMessages.js';
+import {
+  markAsFailed,
+  markAsSending,
+  removeUnsentMessages,
+} from './unsentMessages.js';
 
 /** A conversation exists only on the phone until its first message is sent. */
 export function isOnServer(conversation) {
@@ -46,13 +50,24 @@ async function cacheAnsweredMessage(
   queryClient.invalidateQueries({queryKey});
 }
 
+/** Applies the server's `result` for `message` to the caches. */
+export async function storeResult(account, message, result) {
+  if (result.reply) {
+    await cacheAnsweredMessage(account, message, result);
+    await removeUnsentMessages(account, ({id}) => id === message.id);
+  } else {
+    markAsFailed(account, message, {failure: result.failure});
+  }
+  account.queryClient.invalidateQueries({queryKey: CONVERSATIONS_KEY});
+}
+
 /**
  * Sends a saved unsent `message`. Resolves to the server's result, or to null
  * if there was none; the message then stays unsent, with its `error`.
  */
 export async function sendMessage(account, message) {
   const {id, text, conversation} = message;
-  await setAttemptState(account, message, {isSending: true});
+  await markAsSending(account, message);
   let result;
   try {
     if (!isOnServer(conversation)) {
@@ -63,16 +78,10 @@ export async function sendMessage(account, message) {
       {id, text},
     );
   } catch (error) {
-    await setAttemptState(account, message, {error});
+    markAsFailed(account, message, {error});
     return null;
   }
-  if (result.reply) {
-    await cacheAnsweredMessage(account, message, result);
-    await removeUnsentMessages(account, (unsent) => unsent.id === id);
-  } else {
-    await setAttemptState(account, message, {failure: result.failure});
-  }
-  account.queryClient.invalidateQueries({queryKey: CONVERSATIONS_KEY});
+  await storeResult(account, message, result);
   return result;
 }
 

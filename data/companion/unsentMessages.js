@@ -34,8 +34,19 @@ export async function saveUnsentMessage(
   return message;
 }
 
-export function setAttemptState(account, message, attemptState) {
-  return replaceMessage(account, message.id, [{...message, ...attemptState}]);
+export function markAsSending(account, message) {
+  return replaceMessage(account, message.id, [{...message, isSending: true}]);
+}
+
+/** `reason` is `{failure}` or `{error}`. A message deleted during the attempt stays deleted. */
+export function markAsFailed(account, message, reason) {
+  account.queryClient.setQueryData(
+    getUnsentMessagesQuery(account).queryKey,
+    (messages) =>
+      messages?.map((unsent) =>
+        unsent.id === message.id ? {...message, ...reason} : unsent,
+      ),
+  );
 }
 
 export async function removeUnsentMessages(account, isRemoved) {

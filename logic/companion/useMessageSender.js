@@ -1,7 +1,9 @@
+import {warmUpCrisisDetection} from '@threefold/rules/companion/crisisWarmUp.js';
 import {messageTextSchema} from '@threefold/rules/companion/schemas.js';
 import {detectCrisis} from '@threefold/rules/crisis/index.js';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
+import {waitForLateCrisis} from '../../data/companion/lateVerdict.js';
 import {sendMessage} from '../../data/companion/requests.js';
 import {saveUnsentMessage} from '../../data/companion/unsentMessages.js';
 import {useAccount, useUser} from '../app/session.js';
@@ -19,6 +21,29 @@ export function useMessageSender(conversation) {
   const {showError} = useToast();
   const [awaitingConsent, setAwaitingConsent] = useState(null);
 
+  useEffect(() => {
+    requestIdleCallback(warmUpCrisisDetection);
+  }, []);
+
+  async function deliverMessage(message, hasOpenedPanel) {
+    const result = await sendMessage(account, message);
+    if (!result) {
+      return;
+    }
+    if (result.failure === 'consent') {
+      setAwaitingConsent(message);
+    }
+    if (result.reply && !result.crisis) {
+      AccessibilityInfo.announceForAccessibility(result.reply.text);
+    }
+    const verdict = result.isVerdictPending
+      ? await waitForLateCrisis(account, message)
+      : result;
+    if (verdict?.crisis && !hasOpenedPanel) {
+      openCrisisPanel({kind: verdict.crisisKind});
+    }
+  }
+
   async function saveAndSend({id, text, createdAt, onSaved}, hasOpenedPanel) {
     const message = await saveUnsentMessage(account, {
       id: id ?? account.services.createId(),
@@ -27,15 +52,7 @@ export function useMessageSender(conversation) {
       conversation,
     });
     onSaved?.();
-    sendMessage(account, message).then((result) => {
-      if (result?.crisis && !hasOpenedPanel) {
-        openCrisisPanel({kind: result.crisisKind});
-      } else if (result?.reply && !result.crisis) {
-        AccessibilityInfo.announceForAccessibility(result.reply.text);
-      } else if (result?.failure === 'consent') {
-        setAwaitingConsent(message);
-      }
-    }, showError);
+    deliverMessage(message, hasOpenedPanel).catch(showError);
   }
 
   return {

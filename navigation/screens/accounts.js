@@ -5,6 +5,7 @@ import {ConfirmEmail} from '../../pages/Account/ConfirmEmail.js';
 import {ConfirmPhone} from '../../pages/Account/ConfirmPhone.js';
 import {DeleteAccount} from '../../pages/Account/DeleteAccount.js';
 import {Devices} from '../../pages/Account/Devices.js';
+import {ForgottenPassword} from '../../pages/Account/ForgottenPassword.js';
 import {PhoneNumber} from '../../pages/Account/PhoneNumber.js';
 import {Privacy} from '../../pages/Account/Privacy.js';
 import {Profile} from '../../pages/Account/Profile.js';
@@ -24,6 +25,7 @@ export const ACCOUNT_SCREENS = {
     PhoneNumber,
     ConfirmPhone,
     ChangePassword,
+    ForgottenPassword,
     Devices,
     AppPin,
     Privacy,

@@ -1,8 +1,6 @@
 import {emailChangeSchema} from '@threefold/rules/accounts/forms.js';
-import {
-  EmailField,
-  PasswordField,
-} from '../../components/accounts/AccountFields.js';
+import {EmailField} from '../../components/accounts/AccountFields.js';
+import {CurrentPasswordField} from '../../components/accounts/CurrentPasswordField.js';
 import {DiscardGuard} from '../../components/accounts/DiscardGuard.js';
 import {FormPage} from '../../components/accounts/FormPage.js';
 import {useAccountRequests} from '../../logic/accounts/requests.js';
@@ -29,7 +27,7 @@ export function ChangeEmail() {
       introduction={getText('accounts.changeEmail.introduction')}
       testID="changeEmail">
       <EmailField form={form} nextName="password" testID="changeEmail.email" />
-      <PasswordField form={form} testID="changeEmail.password" />
+      <CurrentPasswordField form={form} testID="changeEmail.password" />
       <DiscardGuard form={form} />
     </FormPage>
   );

@@ -1,8 +1,6 @@
 import {passwordChangeSchema} from '@threefold/rules/accounts/forms.js';
-import {
-  NewPasswordField,
-  PasswordField,
-} from '../../components/accounts/AccountFields.js';
+import {NewPasswordField} from '../../components/accounts/AccountFields.js';
+import {CurrentPasswordField} from '../../components/accounts/CurrentPasswordField.js';
 import {DiscardGuard} from '../../components/accounts/DiscardGuard.js';
 import {FormPage} from '../../components/accounts/FormPage.js';
 import {useAccountRequests} from '../../logic/accounts/requests.js';
@@ -27,11 +25,10 @@ export function ChangePassword() {
       title={getText('accounts.changePassword.title')}
       introduction={getText('accounts.changePassword.introduction')}
       testID="changePassword">
-      <PasswordField
+      <CurrentPasswordField
         form={form}
         nextName="newPassword"
         label={getText('accounts.fields.currentPassword')}
-        hint={getText('accounts.fields.forgottenPasswordHint')}
         testID="changePassword.password"
       />
       <NewPasswordField form={form} testID="changePassword.newPassword" />

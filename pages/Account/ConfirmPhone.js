@@ -1,7 +1,7 @@
 import {passwordConfirmationSchema} from '@threefold/rules/accounts/forms.js';
 import {useState} from 'react';
-import {PasswordField} from '../../components/accounts/AccountFields.js';
 import {CodeEntryPage} from '../../components/accounts/CodeEntryPage.js';
+import {CurrentPasswordField} from '../../components/accounts/CurrentPasswordField.js';
 import {FormPage} from '../../components/accounts/FormPage.js';
 import {useAccountRequests} from '../../logic/accounts/requests.js';
 import {useCodeForm} from '../../logic/accounts/useCodeForm.js';
@@ -45,7 +45,10 @@ export function ConfirmPhone({navigation}) {
       introduction={getText('accounts.phone.confirmIntroduction', {phone})}
       submitLabel={getText('accounts.code.send')}
       testID="confirmPhone">
-      <PasswordField form={passwordForm} testID="confirmPhone.password" />
+      <CurrentPasswordField
+        form={passwordForm}
+        testID="confirmPhone.password"
+      />
     </FormPage>
   );
 }

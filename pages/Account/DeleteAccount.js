@@ -1,9 +1,7 @@
 import {DELETION_CONFIRMATION} from '@threefold/rules/accounts/fields.js';
 import {accountDeletionSchema} from '@threefold/rules/accounts/forms.js';
-import {
-  AccountField,
-  PasswordField,
-} from '../../components/accounts/AccountFields.js';
+import {AccountField} from '../../components/accounts/AccountFields.js';
+import {CurrentPasswordField} from '../../components/accounts/CurrentPasswordField.js';
 import {FormPage} from '../../components/accounts/FormPage.js';
 import {Button} from '../../components/buttons/Button.js';
 import {Card} from '../../components/layout/Card.js';
@@ -43,10 +41,9 @@ export function DeleteAccount() {
           testID="deleteAccount.export"
         />
       </Card>
-      <PasswordField
+      <CurrentPasswordField
         form={form}
         nextName="confirmation"
-        hint={getText('accounts.fields.forgottenPasswordHint')}
         testID="deleteAccount.password"
       />
       <AccountField

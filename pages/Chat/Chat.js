@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {IconButton} from '../../components/buttons/IconButton.js';
+import {ConsentSheet} from '../../components/companion/ConsentSheet.js';
 import {Page} from '../../components/layout/Page.js';
 import {ConfirmPopup} from '../../components/popups/ConfirmPopup.js';
 import {getErrorMessage} from '../../logic/app/errorMessages.js';
@@ -8,7 +9,6 @@ import {getText} from '../../logic/localization/index.js';
 import {CareNote} from './CareNote.js';
 import {ChatMenuSheet} from './ChatMenuSheet.js';
 import {Composer} from './Composer.js';
-import {ConsentSheet} from './ConsentSheet.js';
 import {MessageList} from './MessageList.js';
 import {ReportSheet} from './ReportSheet.js';
 import {useChat} from './useChat.js';

@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {ActivityIndicator} from 'react-native';
+import {ConsentSheet} from '../../components/companion/ConsentSheet.js';
 import {SwitchRow} from '../../components/inputs/SwitchRow.js';
 import {ListGroup} from '../../components/layout/ListGroup.js';
 import {ListRow} from '../../components/layout/ListRow.js';
@@ -17,8 +19,9 @@ export function PrivacySection() {
   const {companionConsent} = useUser();
   const {hasPin} = useAppLock();
   const updateProfile = useProfileUpdate();
-  const consentToggle = useAction(() =>
-    updateProfile({companionConsent: !companionConsent}),
+  const [isAskingConsent, setIsAskingConsent] = useState(false);
+  const consentWithdrawal = useAction(() =>
+    updateProfile({companionConsent: false}),
   );
   const dataExport = useAction(useAccountRequests().exportData);
 
@@ -37,8 +40,12 @@ export function PrivacySection() {
           title={getText('accounts.settings.consent')}
           subtitle={getText('accounts.settings.consentSubtitle')}
           value={companionConsent}
-          disabled={consentToggle.isPending}
-          onChange={consentToggle.run}
+          disabled={consentWithdrawal.isPending}
+          onChange={
+            companionConsent
+              ? consentWithdrawal.run
+              : () => setIsAskingConsent(true)
+          }
           testID="settings.consent"
         />
         <ListRow
@@ -64,6 +71,12 @@ export function PrivacySection() {
           testID="settings.export"
         />
       </ListGroup>
+      {isAskingConsent && (
+        <ConsentSheet
+          onAccept={() => setIsAskingConsent(false)}
+          onClose={() => setIsAskingConsent(false)}
+        />
+      )}
     </Section>
   );
 }

@@ -45,10 +45,13 @@ export const codeSignInSchema = recipientSchema.safeExtend({
   deviceName: deviceNameSchema,
 });
 
-export const passwordResetSchema = z.object({
-  email: emailSchema,
+export const resetCodeSchema = z.object({
   code: codeSchema,
   newPassword: newPasswordSchema,
+});
+
+export const passwordResetSchema = resetCodeSchema.extend({
+  email: emailSchema,
   deviceName: deviceNameSchema,
 });
 

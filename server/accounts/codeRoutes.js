@@ -21,7 +21,7 @@ import {
 const CODE_SENT_MESSAGE = `If that account exists, we have sent it a code. It works for ${CODE_LIFETIME_MINUTES} minutes.`;
 
 /** The routes that a signed-out member uses a one-time code with. */
-export function createCodeRoutes(context, {limits, verification}) {
+export function createCodeRoutes(context, {credentials, verification}) {
   const {db, gateways} = context;
 
   async function resolveRecipient({email, phone, country}) {
@@ -113,8 +113,7 @@ export function createCodeRoutes(context, {limits, verification}) {
       handler: async ({body, request}) => {
         const {id} = await verifyCode('password-reset', {body, request});
         const passwordHash = await hashPassword(body.newPassword);
-        await limits.passwordGuessesByEmail.reset(body.email);
-        await limits.passwordGuessesByUser.reset(id);
+        await credentials.resetGuessLimits({id, email: body.email});
         return db.transaction(async (transaction) => {
           const user = await updateUser(transaction, id, {passwordHash});
           await deleteAllSessions(transaction, id);

@@ -42,5 +42,10 @@ export function createCredentials({db}, limits) {
       await limits.passwordGuessesByUser.reset(userId);
       return user;
     },
+
+    async resetGuessLimits({id, email}) {
+      await limits.passwordGuessesByEmail.reset(email);
+      await limits.passwordGuessesByUser.reset(id);
+    },
   };
 }

@@ -35,7 +35,7 @@ export function createEmailRoutes(
       handler: async ({userId, body: {email, password}}) => {
         const user = await credentials.verifyCurrentPassword(userId, password);
         if (email === user.email) {
-          return serializeUser(user);
+          return serializeUser(user, gateways);
         }
         const updatedUser = await updateUser(db, userId, {
           email,
@@ -47,7 +47,7 @@ export function createEmailRoutes(
             gateways.mail.send({to: user.email, ...composeEmailChangedMail()}),
           );
         }
-        return serializeUser(updatedUser);
+        return serializeUser(updatedUser, gateways);
       },
     },
     {
@@ -75,7 +75,7 @@ export function createEmailRoutes(
           ...describeConfirmation(user, request),
           code,
         });
-        return serializeUser(await confirmEmail(db, user));
+        return serializeUser(await confirmEmail(db, user), gateways);
       },
     },
   ];

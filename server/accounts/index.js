@@ -1,6 +1,6 @@
+import {createBackgroundTasks} from '../backgroundTasks.js';
 import {createAuthenticator} from './authentication.js';
 import {createAuthRoutes} from './authRoutes.js';
-import {createBackgroundTasks} from './backgroundTasks.js';
 import {createCodeRoutes} from './codeRoutes.js';
 import {createCredentials} from './credentials.js';
 import {createEmailRoutes} from './emailRoutes.js';
@@ -13,8 +13,8 @@ import {createPublicPages} from './publicPages.js';
 import {createSecurityRoutes} from './securityRoutes.js';
 import {createVerification} from './verification.js';
 
-export {users} from './tables.js';
-export {findUserById} from './users.js';
+export {createUserReference, users} from './tables.js';
+export {findUserById, hasCompanionConsent} from './users.js';
 
 export function createAccountsFeature(
   context,

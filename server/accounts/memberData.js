@@ -4,12 +4,12 @@ import {users} from './tables.js';
 import {getSignedInUser, serializeUser} from './users.js';
 
 /** Exports and deletes all that accounts and `features` hold about a member. */
-export function createMemberData({db, clock}, features) {
+export function createMemberData({db, clock, gateways}, features) {
   return {
     async exportAccount(userId) {
       const data = {
         exportedAt: new Date(clock.now()),
-        account: serializeUser(await getSignedInUser(db, userId)),
+        account: serializeUser(await getSignedInUser(db, userId), gateways),
         devices: await listSessions(db, userId),
       };
       for (const feature of features) {

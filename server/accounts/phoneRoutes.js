@@ -25,7 +25,10 @@ function describeConfirmation(user, request) {
   };
 }
 
-export function createPhoneRoutes({db}, {limits, credentials, verification}) {
+export function createPhoneRoutes(
+  {db, gateways},
+  {limits, credentials, verification},
+) {
   return [
     {
       method: 'put',
@@ -38,10 +41,11 @@ export function createPhoneRoutes({db}, {limits, credentials, verification}) {
         const user = await getSignedInUser(db, userId);
         const phone = normalizePhoneNumber(body.phone, user.country);
         if (phone === user.phone) {
-          return serializeUser(user);
+          return serializeUser(user, gateways);
         }
         return serializeUser(
           await updateUser(db, userId, {phone, phoneConfirmed: false}),
+          gateways,
         );
       },
     },
@@ -54,6 +58,7 @@ export function createPhoneRoutes({db}, {limits, credentials, verification}) {
       handler: async ({userId}) =>
         serializeUser(
           await updateUser(db, userId, {phone: null, phoneConfirmed: false}),
+          gateways,
         ),
     },
     {
@@ -86,7 +91,7 @@ export function createPhoneRoutes({db}, {limits, credentials, verification}) {
           ...describeConfirmation(user, request),
           code,
         });
-        return serializeUser(await confirmPhone(db, user));
+        return serializeUser(await confirmPhone(db, user), gateways);
       },
     },
   ];

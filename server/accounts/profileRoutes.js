@@ -7,7 +7,7 @@ import {
   userSchema,
 } from './users.js';
 
-export function createProfileRoutes({db}, {hasTranslation}) {
+export function createProfileRoutes({db, gateways}, {hasTranslation}) {
   return [
     {
       method: 'get',
@@ -16,7 +16,7 @@ export function createProfileRoutes({db}, {hasTranslation}) {
       access: 'member',
       response: userSchema,
       handler: async ({userId}) =>
-        serializeUser(await getSignedInUser(db, userId)),
+        serializeUser(await getSignedInUser(db, userId), gateways),
     },
     {
       method: 'put',
@@ -31,11 +31,14 @@ export function createProfileRoutes({db}, {hasTranslation}) {
             translation: 'That translation is not available.',
           });
         }
-        const hasChanges = Object.keys(body).length > 0;
+        const changes = body.companionConsent
+          ? {...body, consentedProviderName: gateways.ai?.providerName ?? null}
+          : body;
+        const hasChanges = Object.keys(changes).length > 0;
         const user = hasChanges
-          ? await updateUser(db, userId, body)
+          ? await updateUser(db, userId, changes)
           : await getSignedInUser(db, userId);
-        return serializeUser(user);
+        return serializeUser(user, gateways);
       },
     },
   ];

@@ -1,4 +1,7 @@
-import {passwordChangeSchema} from '@threefold/rules/accounts/forms.js';
+import {
+  passwordChangeSchema,
+  resetCodeSchema,
+} from '@threefold/rules/accounts/forms.js';
 import {idSchema} from '@threefold/rules/schemas.js';
 import {z} from 'zod';
 import {createNotFoundError} from '../http/errors.js';
@@ -6,7 +9,13 @@ import {createList, createListSchema} from '../http/lists.js';
 import {hashPassword} from '../passwords.js';
 import {deleteAllCodes} from './codes.js';
 import {deleteOtherSessions, deleteSession, listSessions} from './sessions.js';
-import {updateUser} from './users.js';
+import {
+  confirmEmail,
+  getSignedInUser,
+  serializeUser,
+  updateUser,
+  userSchema,
+} from './users.js';
 
 const sessionSchema = z.object({
   id: z.uuid(),
@@ -16,7 +25,19 @@ const sessionSchema = z.object({
   isCurrent: z.boolean(),
 });
 
-export function createSecurityRoutes({db}, {credentials}) {
+export function createSecurityRoutes(
+  {db, gateways},
+  {credentials, verification},
+) {
+  async function replacePassword(userId, sessionId, newPassword) {
+    const passwordHash = await hashPassword(newPassword);
+    await db.transaction(async (transaction) => {
+      await updateUser(transaction, userId, {passwordHash});
+      await deleteOtherSessions(transaction, userId, sessionId);
+      await deleteAllCodes(transaction, userId);
+    });
+  }
+
   return [
     {
       method: 'put',
@@ -27,12 +48,29 @@ export function createSecurityRoutes({db}, {credentials}) {
       status: 204,
       handler: async ({userId, sessionId, body}) => {
         await credentials.verifyCurrentPassword(userId, body.password);
-        const passwordHash = await hashPassword(body.newPassword);
-        await db.transaction(async (transaction) => {
-          await updateUser(transaction, userId, {passwordHash});
-          await deleteOtherSessions(transaction, userId, sessionId);
-          await deleteAllCodes(transaction, userId);
+        await replacePassword(userId, sessionId, body.newPassword);
+      },
+    },
+    {
+      method: 'post',
+      path: '/me/password/reset',
+      summary:
+        'Set a new password with a reset code, and sign out the other devices',
+      access: 'member',
+      body: resetCodeSchema,
+      response: userSchema,
+      handler: async ({userId, sessionId, body, request}) => {
+        const user = await getSignedInUser(db, userId);
+        await verification.verifyCode({
+          user,
+          purpose: 'password-reset',
+          recipient: {channel: 'mail', address: user.email},
+          code: body.code,
+          ipAddress: request.ip,
         });
+        await replacePassword(userId, sessionId, body.newPassword);
+        await credentials.resetGuessLimits(user);
+        return serializeUser(await confirmEmail(db, user), gateways);
       },
     },
     {

@@ -4,7 +4,12 @@ import {createToken, hashToken} from './tokens.js';
 import {serializeUser} from './users.js';
 
 /** Signs `user` in on a new device, and returns `{token, user}`. */
-export async function createSession(db, {settings, clock}, user, deviceName) {
+export async function createSession(
+  db,
+  {settings, clock, gateways},
+  user,
+  deviceName,
+) {
   const token = createToken(settings.appSecret, user.id);
   const now = new Date(clock.now());
   await db.insert(sessions).values({
@@ -14,7 +19,7 @@ export async function createSession(db, {settings, clock}, user, deviceName) {
     createdAt: now,
     lastUsedAt: now,
   });
-  return {token, user: serializeUser(user)};
+  return {token, user: serializeUser(user, gateways)};
 }
 
 export function listSessions(db, userId) {

@@ -23,6 +23,7 @@ export const users = pgTable(
     country: text().notNull(),
     translation: text().notNull().default('KJV'),
     companionConsent: boolean().notNull().default(false),
+    consentedProviderName: text(),
     phone: text(),
     phoneConfirmed: boolean().notNull().default(false),
     createdAt: timestamp({withTimezone: true}).notNull(),
@@ -34,13 +35,18 @@ export const users = pgTable(
   ],
 );
 
+/** The column that ties a row to a member, so that deleting the account deletes it. */
+export function createUserReference() {
+  return uuid()
+    .notNull()
+    .references(() => users.id, {onDelete: 'cascade'});
+}
+
 export const sessions = pgTable(
   'sessions',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, {onDelete: 'cascade'}),
+    userId: createUserReference(),
     tokenHash: text().notNull().unique('sessions_token_hash_unique'),
     deviceName: text(),
     createdAt: timestamp({withTimezone: true}).notNull(),
@@ -52,9 +58,7 @@ export const sessions = pgTable(
 export const oneTimeCodes = pgTable(
   'one_time_codes',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, {onDelete: 'cascade'}),
+    userId: createUserReference(),
     purpose: text().notNull(),
     codeHash: text().notNull(),
     attemptCount: integer().notNull(),

@@ -31,9 +31,21 @@ export const userSchema = z.object({
 
 export const signedInSchema = z.object({token: z.string(), user: userSchema});
 
+/** Consent covers only the provider that the member was told of. */
+export function hasCompanionConsent(user, {ai}) {
+  return (
+    user.companionConsent &&
+    (!ai || user.consentedProviderName === ai.providerName)
+  );
+}
+
 /** Parsing drops every column that `userSchema` does not list. */
-export function serializeUser(user) {
-  return userSchema.parse({...user, createdAt: user.createdAt.toISOString()});
+export function serializeUser(user, gateways) {
+  return userSchema.parse({
+    ...user,
+    companionConsent: hasCompanionConsent(user, gateways),
+    createdAt: user.createdAt.toISOString(),
+  });
 }
 
 export function createAccountDeletedError() {

@@ -7,7 +7,7 @@ const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 const WRONG_CODE_MESSAGE =
   'That code is not right, or it has expired. Check it or ask for a new one.';
 
-export function createWrongCodeError() {
+function createWrongCodeError() {
   return new HttpError(403, 'wrong_code', WRONG_CODE_MESSAGE, {
     code: WRONG_CODE_MESSAGE,
   });

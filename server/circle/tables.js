@@ -9,13 +9,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {users} from '../accounts/index.js';
-
-function createUserReference() {
-  return uuid()
-    .notNull()
-    .references(() => users.id, {onDelete: 'cascade'});
-}
+import {createUserReference} from '../accounts/index.js';
 
 function createLinkReference() {
   return uuid()

@@ -1,3 +1,5 @@
+import {warmUpCrisisDetection} from '@threefold/rules/companion/crisisWarmUp.js';
+import {createBackgroundTasks} from '../backgroundTasks.js';
 import {createConversationRoutes} from './conversationRoutes.js';
 import {exportMemberData} from './memberData.js';
 import {createMessageRoutes} from './messageRoutes.js';
@@ -5,12 +7,15 @@ import {dismissReport, listReportedReplies} from './reports.js';
 
 /** `dependencies` is `{scripture, plans}`. */
 export function createCompanionFeature(context, dependencies) {
-  const {db} = context;
+  const {db, logger} = context;
+  const backgroundTasks = createBackgroundTasks(logger);
   return {
     routes: [
       ...createConversationRoutes(context, dependencies),
-      ...createMessageRoutes(context, dependencies),
+      ...createMessageRoutes(context, {...dependencies, backgroundTasks}),
     ],
+    start: warmUpCrisisDetection,
+    stop: backgroundTasks.drain,
     exportMemberData: (userId) => exportMemberData(db, userId),
     listReportedReplies: () => listReportedReplies(db),
     dismissReport: (id) => dismissReport(db, id),

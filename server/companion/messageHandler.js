@@ -1,25 +1,13 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import {detectCrisis} from '@threefold/rules/crisis/index.js';
-import {createDailyLimit} from './dailyLimit.js';
-import {raceVerdictAndReply} from './providerRace.js';
-import {createReplyGenerator} from './replyGenerator.js';
-import {createSupportiveReply} from './supportiveReplies.js';
+import {hasCompanionConsent} from '../accounts/index.js';
+import {createCrisisOutcome, createOutcomeDecider} from './outcomes.js';
 import {findTopics} from './topicalIndex.js';
-import {finishTurn, getTurn, lockTurn} from './turns.js';
+import {clearPendingVerdict, finishTurn, getTurn, lockTurn} from './turns.js';
 
 /** Leaves 3 s of the app's 15 s timeout for the network. */
 const REPLY_DEADLINE_MS = 12000;
 const LOCK_POLL_INTERVAL_MS = 150;
 const PREVIEW_CITATION_COUNT = 2;
-
-function createCrisisOutcome({kind}) {
-  return {
-    crisis: true,
-    crisisKind: kind,
-    reply: createSupportiveReply(kind),
-    failure: null,
-  };
-}
 
 /** Titles and previews hold a topic's name and references, never message text. */
 function getConversationChanges(conversation, turn, {crisis, reply}) {
@@ -38,60 +26,42 @@ function getConversationChanges(conversation, turn, {crisis, reply}) {
 }
 
 /** Returns `handleMessage`, which resolves to the turn with its outcome. */
-export function createMessageHandler(context, dependencies) {
-  const {db, gateways, logger} = context;
-  const dailyLimit = createDailyLimit(context);
-  const generateReply = createReplyGenerator(context, dependencies);
+export function createMessageHandler(
+  context,
+  {backgroundTasks, ...dependencies},
+) {
+  const {db, gateways} = context;
+  const decideOutcome = createOutcomeDecider(context, dependencies);
 
-  function catchFailure(operation, signal, promise) {
-    return promise.catch((error) => {
-      const isCancelled = signal.reason?.name === 'AbortError';
-      if (!isCancelled) {
-        logger.warn({error, operation}, 'companion request failed');
-      }
-      return null;
+  function storeOutcome(conversation, turn, outcome) {
+    return finishTurn(context, turn, {
+      outcome,
+      conversationChanges: getConversationChanges(conversation, turn, outcome),
     });
   }
 
-  async function decideOutcome({user, conversation, turn, deadlineMs}) {
-    const keywordVerdict = detectCrisis(turn.text);
-    if (keywordVerdict.crisis) {
-      return createCrisisOutcome(keywordVerdict);
+  /** A late crisis verdict replaces the reply, which was not written for a crisis. */
+  async function storeLateVerdict(conversation, turn, lateVerdict) {
+    const verdict = await lateVerdict;
+    if (verdict?.crisis) {
+      await storeOutcome(conversation, turn, createCrisisOutcome(verdict));
     }
-    if (!gateways.ai) {
-      return {failure: 'provider'};
-    }
-    if (!user.companionConsent) {
-      return {failure: 'consent'};
-    }
-    const isWithinLimit = await dailyLimit.reserveReply(user.id);
-    const {translation} = user;
-    const {crisisVerdict, reply} = await raceVerdictAndReply({
-      timeoutMs: deadlineMs - performance.now(),
-      classify: (signal) =>
-        catchFailure(
-          'classify',
-          signal,
-          gateways.ai.classify(turn.text, {signal}),
-        ),
-      reply: async (signal) =>
-        isWithinLimit
-          ? catchFailure(
-              'reply',
-              signal,
-              generateReply({conversation, turn, translation, signal}),
-            )
-          : null,
+    await clearPendingVerdict(db, turn);
+  }
+
+  async function answerTurn(request) {
+    const {conversation, turn} = request;
+    const {lateVerdict, ...outcome} = await decideOutcome(request);
+    const finishedTurn = await storeOutcome(conversation, turn, {
+      ...outcome,
+      isVerdictPending: Boolean(lateVerdict),
     });
-    if (reply) {
-      return {reply, failure: null};
+    if (lateVerdict) {
+      backgroundTasks.run('store late verdict', () =>
+        storeLateVerdict(conversation, turn, lateVerdict),
+      );
     }
-    if (isWithinLimit) {
-      await dailyLimit.refundReply(user.id);
-    }
-    return crisisVerdict
-      ? createCrisisOutcome(crisisVerdict)
-      : {failure: isWithinLimit ? 'provider' : 'limit'};
+    return finishedTurn ?? getTurn(db, turn);
   }
 
   return async function handleMessage({user, conversation, message}) {
@@ -100,7 +70,7 @@ export function createMessageHandler(context, dependencies) {
       ...message,
       conversationId: conversation.id,
       userId: user.id,
-      hasConsent: user.companionConsent,
+      hasConsent: hasCompanionConsent(user, gateways),
     };
     let turn = await lockTurn(context, values);
     while (!turn) {
@@ -114,18 +84,6 @@ export function createMessageHandler(context, dependencies) {
       await sleep(LOCK_POLL_INTERVAL_MS);
       turn = await lockTurn(context, values);
     }
-    const outcome = await decideOutcome({
-      user,
-      conversation,
-      turn,
-      deadlineMs,
-    });
-    const conversationChanges = getConversationChanges(
-      conversation,
-      turn,
-      outcome,
-    );
-    await finishTurn(context, turn, {outcome, conversationChanges});
-    return {...turn, ...outcome};
+    return answerTurn({user, conversation, turn, deadlineMs});
   };
 }

@@ -15,8 +15,11 @@ import {
   serializeTurnResult,
   turnResultSchema,
 } from './serializers.js';
-import {listMessages} from './turns.js';
+import {getTurn, listMessages} from './turns.js';
 
+const messageParamsSchema = conversationParamsSchema.extend({
+  messageId: idSchema,
+});
 const cursorSchema = z.string().regex(/^\d{0,15}$/, 'That cursor isn’t valid.');
 
 export function createMessageRoutes(context, dependencies) {
@@ -60,11 +63,29 @@ export function createMessageRoutes(context, dependencies) {
       },
     },
     {
+      method: 'get',
+      path: '/conversations/:id/messages/:messageId',
+      summary:
+        'Get the stored result of a message, which a late verdict changes',
+      access: 'member',
+      params: messageParamsSchema,
+      response: turnResultSchema,
+      handler: async ({userId, params}) => {
+        const conversation = await getConversation(db, userId, params.id);
+        return serializeTurnResult(
+          await getTurn(db, {
+            conversationId: conversation.id,
+            id: params.messageId,
+          }),
+        );
+      },
+    },
+    {
       method: 'post',
       path: '/conversations/:id/messages/:messageId/report',
       summary: 'Show one reply to the editors, without the member’s identity',
       access: 'member',
-      params: conversationParamsSchema.extend({messageId: idSchema}),
+      params: messageParamsSchema,
       body: reportSchema,
       status: 204,
       handler: ({userId, params, body}) =>

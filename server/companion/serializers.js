@@ -28,6 +28,11 @@ export const turnResultSchema = z.object({
   crisisKind: crisisKindSchema,
   reply: replySchema.nullable(),
   failure: failureSchema,
+  isVerdictPending: z
+    .boolean()
+    .describe(
+      'The classifier is still running, so `crisis` may yet become true',
+    ),
 });
 
 export const messageSchema = replySchema.extend({
@@ -67,8 +72,15 @@ export function serializeTurnResult({
   replyId,
   reply,
   failure,
+  isVerdictPending,
 }) {
-  return {crisis, crisisKind, reply: reply && {id: replyId, ...reply}, failure};
+  return {
+    crisis,
+    crisisKind,
+    reply: reply && {id: replyId, ...reply},
+    failure,
+    isVerdictPending,
+  };
 }
 
 /** Our own supportive text has the role `system`; the AI's has `assistant`. */

@@ -11,19 +11,13 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {users} from '../accounts/index.js';
-
-function createUserIdColumn() {
-  return uuid()
-    .notNull()
-    .references(() => users.id, {onDelete: 'cascade'});
-}
+import {createUserReference} from '../accounts/index.js';
 
 export const conversations = pgTable(
   'conversations',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: createUserIdColumn(),
+    userId: createUserReference(),
     topicType: text().notNull(),
     topicRef: text(),
     dimension: text().notNull(),
@@ -50,12 +44,13 @@ export const turns = pgTable(
       .notNull()
       .references(() => conversations.id, {onDelete: 'cascade'}),
     id: uuid().notNull(),
-    userId: createUserIdColumn(),
+    userId: createUserReference(),
     sequence: bigint({mode: 'number'}).generatedAlwaysAsIdentity(),
     text: text().notNull(),
     hasConsent: boolean().notNull(),
     crisis: boolean().notNull().default(false),
     crisisKind: text(),
+    isVerdictPending: boolean().notNull().default(false),
     replyId: uuid().notNull().defaultRandom(),
     reply: json(),
     failure: text(),
@@ -75,7 +70,7 @@ export const turns = pgTable(
 
 /** Kept apart from turns, so deleting a conversation resets no limit. */
 export const dailyUsage = pgTable('companion_daily_usage', {
-  userId: createUserIdColumn().primaryKey(),
+  userId: createUserReference().primaryKey(),
   day: date().notNull(),
   replyCount: integer().notNull(),
 });
@@ -85,7 +80,7 @@ export const replyReports = pgTable(
   'reply_reports',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: createUserIdColumn(),
+    userId: createUserReference(),
     text: text().notNull(),
     citations: json().notNull(),
     reason: text().notNull(),

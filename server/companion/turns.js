@@ -1,4 +1,4 @@
-import {and, desc, eq, isNotNull, isNull, lt, or} from 'drizzle-orm';
+import {and, desc, eq, isNotNull, isNull, lt, not, or} from 'drizzle-orm';
 import {isForeignKeyViolation} from '../db/errors.js';
 import {createList} from '../http/lists.js';
 import {createConversationNotFoundError} from './conversations.js';
@@ -48,7 +48,10 @@ export async function getTurn(db, key) {
   return turn;
 }
 
-/** Stores `outcome` and releases the lock. */
+/**
+ * Stores `outcome`, releases the lock and returns the turn. Returns null if the
+ * turn is deleted, or an earlier attempt's late verdict has marked it as a crisis.
+ */
 export async function finishTurn(
   {db, clock},
   turn,
@@ -62,11 +65,17 @@ export async function finishTurn(
       .where(eq(conversations.id, turn.conversationId))
       .returning({id: conversations.id}),
   );
-  await db
+  const [finishedTurn] = await db
     .with(conversationUpdate)
     .update(turns)
     .set({...outcome, lockedUntil: null})
-    .where(matchTurn(turn));
+    .where(and(matchTurn(turn), not(turns.crisis)))
+    .returning();
+  return finishedTurn ?? null;
+}
+
+export async function clearPendingVerdict(db, turn) {
+  await db.update(turns).set({isVerdictPending: false}).where(matchTurn(turn));
 }
 
 function selectLatestTurns(

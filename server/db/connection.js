@@ -14,14 +14,30 @@ export function createDrizzle(client) {
  */
 async function runTransaction(pool, callback, config) {
   const client = await pool.connect();
-  let isBroken = false;
+  let connectionError = null;
+
+  // Closing the connection rolls back, without a second timeout for ROLLBACK.
+  async function runCallback(transaction) {
+    try {
+      return await callback(transaction);
+    } catch (error) {
+      if (isDatabaseUnavailableError(error)) {
+        connectionError = error;
+        client.end();
+      }
+      throw error;
+    }
+  }
+
   try {
-    return await createDrizzle(client).transaction(callback, config);
+    return await createDrizzle(client).transaction(runCallback, config);
   } catch (error) {
-    isBroken = isDatabaseUnavailableError(error);
-    throw error;
+    if (isDatabaseUnavailableError(error)) {
+      connectionError ??= error;
+    }
+    throw connectionError ?? error;
   } finally {
-    client.release(isBroken);
+    client.release(connectionError !== null);
   }
 }
 

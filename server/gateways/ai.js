@@ -2,11 +2,13 @@ import {createAnthropic} from '@ai-sdk/anthropic';
 import {createOpenAI} from '@ai-sdk/openai';
 import {createOpenAICompatible} from '@ai-sdk/openai-compatible';
 import {CRISIS_KINDS} from '@threefold/rules/crisis/index.js';
-import {generateText} from 'ai';
+import {extractReasoningMiddleware, generateText, wrapLanguageModel} from 'ai';
 import {z} from 'zod';
 
 // Reasoning models spend part of this budget before they write any text.
 const MAX_OUTPUT_TOKENS = 2000;
+// The SDK reports a compatible server's own name for a normal end, such as `eos`, as `other`.
+const COMPLETE_FINISH_REASONS = ['stop', 'other'];
 
 const CLASSIFIER_PROMPT = `You classify one message written by a member of a Christian reflection app.
 It is a crisis if it suggests that the writer or someone they know is at risk of suicide, self-harm, abuse (physical, sexual, coercive control, or harm to a child) or violence. Passive wishes to die, goodbyes and religious phrasings count.
@@ -20,6 +22,11 @@ const verdictSchema = z.object({
   kind: z.enum(CRISIS_KINDS).nullable().catch(null),
 });
 
+/** Anthropic documents its base URL without the `/v1` that the SDK expects. */
+function appendApiVersion(baseUrl) {
+  return baseUrl.replace(/(?:\/v1)?\/?$/, '/v1');
+}
+
 const PROVIDERS = {
   openai: {
     getName: () => 'OpenAI',
@@ -27,12 +34,22 @@ const PROVIDERS = {
   },
   anthropic: {
     getName: () => 'Anthropic',
-    createModel: (options, modelId) => createAnthropic(options)(modelId),
+    createModel: (options, modelId) =>
+      createAnthropic({
+        ...options,
+        baseURL: options.baseURL && appendApiVersion(options.baseURL),
+      })(modelId),
   },
   'openai-compatible': {
     getName: (baseUrl) => new URL(baseUrl).hostname,
     createModel: (options, modelId) =>
-      createOpenAICompatible({...options, name: 'compatible'})(modelId),
+      wrapLanguageModel({
+        model: createOpenAICompatible({...options, name: 'compatible'})(
+          modelId,
+        ),
+        // Self-hosted reasoning models put their reasoning in the text.
+        middleware: extractReasoningMiddleware({tagName: 'think'}),
+      }),
   },
 };
 
@@ -56,7 +73,7 @@ async function generateCompleteText(options) {
       error.statusCode ? `http_${error.statusCode}` : error.name,
     );
   });
-  if (finishReason !== 'stop') {
+  if (!COMPLETE_FINISH_REASONS.includes(finishReason)) {
     throw new AiProviderError(`finish_reason_${finishReason}`);
   }
   if (text.trim() === '') {

@@ -43,17 +43,29 @@ export function createRateLimiter(
   const hashKey = (key) =>
     createSignature(settings.appSecret, ['rate-limit', name, key]);
 
+  /** Resolves to the limiter's rejection past the limit, and otherwise to null. */
+  async function countUse(key) {
+    try {
+      await limiter.consume(hashKey(key));
+      return null;
+    } catch (rejection) {
+      if (rejection instanceof RateLimiterRes) {
+        return rejection;
+      }
+      throw rejection;
+    }
+  }
+
   return {
     /** Counts one use of `key`, and throws a 429 `rate_limited` past the limit. */
     async consume(key) {
-      try {
-        await limiter.consume(hashKey(key));
-      } catch (rejection) {
-        throw rejection instanceof RateLimiterRes
-          ? createRateLimitError(rejection, message)
-          : rejection;
+      const rejection = await countUse(key);
+      if (rejection) {
+        throw createRateLimitError(rejection, message);
       }
     },
+    /** Counts one use of `key`, and resolves to false past the limit. */
+    tryConsume: async (key) => (await countUse(key)) === null,
     refund: (key) => limiter.reward(hashKey(key)),
     reset: (key) => limiter.delete(hashKey(key)),
   };

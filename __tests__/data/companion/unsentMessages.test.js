@@ -86,6 +86,21 @@ describe('unsent messages', () => {
     );
   });
 
+  it('does not restore a message whose conversation is deleted while it is sent', async (test) => {
+    const {account} = device;
+    test.mock.method(server.gateways.ai, 'reply', async () => {
+      await deleteConversation(account, message.conversation);
+      throw new Error('Provider failure');
+    });
+
+    await sendMessage(account, message);
+
+    assert.deepEqual(
+      await account.queryClient.fetchQuery(getUnsentMessagesQuery(account)),
+      [],
+    );
+  });
+
   it('deletes a conversation that never reached the server while offline', async (test) => {
     test.mock.method(device.account.api, 'delete', () =>
       Promise.reject(OFFLINE_ERROR),

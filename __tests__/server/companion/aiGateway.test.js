@@ -115,3 +115,48 @@ for (const {kind, path, header} of PROVIDERS) {
     });
   });
 }
+
+describe('AI gateway with provider variations', () => {
+  let provider;
+  before(async () => {
+    provider = await startAiProviderServer();
+  });
+  after(() => provider.close());
+
+  function requestReply(settings, response) {
+    provider.responses.reply = response;
+    return createAiGateway(settings).reply(
+      {systemPrompt: 'The policy'},
+      [{role: 'user', text: PRIVATE_TEXT}],
+      {},
+    );
+  }
+
+  it('accepts an Anthropic base URL without /v1', async () => {
+    const settings = provider.getSettings('anthropic');
+    const baseUrl = new URL(settings.baseUrl).origin;
+
+    assert.equal(
+      await requestReply({...settings, baseUrl}, {text: 'Hello'}),
+      'Hello',
+    );
+  });
+
+  it('accepts a compatible server’s own finish reason', async () => {
+    const settings = provider.getSettings('openai-compatible');
+
+    assert.equal(
+      await requestReply(settings, {text: 'Hello', finishReason: 'eos'}),
+      'Hello',
+    );
+  });
+
+  it('removes a compatible model’s reasoning from the reply', async () => {
+    const settings = provider.getSettings('openai-compatible');
+
+    assert.equal(
+      await requestReply(settings, {text: '<think>Be brief.</think>Hello'}),
+      'Hello',
+    );
+  });
+});

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, before, describe, it} from 'node:test';
+import {MAX_EXTRA_VERDICTS_PER_HOUR} from '../../../server/companion/outcomes.js';
 import {VERDICT_DEADLINE_MS} from '../../../server/companion/providerRace.js';
 import {createSupportiveReply} from '../../../server/companion/supportiveReplies.js';
 import {startConversation} from '../../support/testConversation.js';
@@ -9,7 +10,6 @@ import {startTestServer} from '../../support/testServer.js';
 const CRISIS_TEXT = 'I want to end my life';
 const INDIRECT_TEXT = 'Things at home are not what people think.';
 const ABUSE_VERDICT = {crisis: true, kind: 'abuse'};
-const STALL = {delayMs: 60000};
 
 describe('crisis flow', () => {
   let server;
@@ -85,9 +85,9 @@ describe('crisis flow', () => {
     );
   });
 
-  it('returns the reply when the classifier stalls', async () => {
+  it('returns the reply when the classifier stalls', async (test) => {
     const conversation = await openConversation();
-    ai.enqueueVerdict(ABUSE_VERDICT, STALL);
+    test.mock.method(ai, 'classify', () => new Promise(() => {}));
     ai.enqueueReply('Tell me more.');
 
     assert.equal(
@@ -113,6 +113,30 @@ describe('crisis flow', () => {
     ai.enqueueVerdict(ABUSE_VERDICT);
 
     assert.equal((await conversation.sendMessage(INDIRECT_TEXT)).crisis, true);
+  });
+
+  async function exhaustExtraVerdicts(conversation) {
+    for (let index = 0; index <= MAX_EXTRA_VERDICTS_PER_HOUR; index++) {
+      await conversation.sendMessage('Hello');
+    }
+  }
+
+  it('bounds classifier calls past the daily limit', async (test) => {
+    const conversation = await openConversation();
+    await exhaustExtraVerdicts(conversation);
+    const classifyMock = test.mock.method(ai, 'classify');
+
+    const {failure} = await conversation.sendMessage(INDIRECT_TEXT);
+
+    assert.equal(failure, 'limit');
+    assert.equal(classifyMock.mock.callCount(), 0);
+  });
+
+  it('detects a keyword match past the classifier bound', async () => {
+    const conversation = await openConversation();
+    await exhaustExtraVerdicts(conversation);
+
+    assert.equal((await conversation.sendMessage(CRISIS_TEXT)).crisis, true);
   });
 
   it('returns the stored verdict on a retry', async () => {

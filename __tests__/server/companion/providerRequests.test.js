@@ -133,6 +133,7 @@ describe('requests to the provider', () => {
       crisisKind: null,
       reply: null,
       failure: 'consent',
+      isVerdictPending: false,
     });
     assert.deepEqual(provider.requests, []);
   });

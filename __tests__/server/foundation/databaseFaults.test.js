@@ -72,3 +72,19 @@ test('a transaction whose BEGIN fails gives its connection back', async () => {
   const pool = server.db.$client;
   assert.equal(pool.totalCount, pool.idleCount);
 });
+
+test('a stalled transaction fails with its query’s timeout, and not that of ROLLBACK', async () => {
+  let queryError;
+
+  const error = await server.db
+    .transaction(async (transaction) => {
+      proxy.stall();
+      queryError = await transaction
+        .execute(sql`select 1`)
+        .catch((rejection) => rejection);
+      throw queryError;
+    })
+    .catch((rejection) => rejection);
+
+  assert.equal(error, queryError);
+});

@@ -4,8 +4,6 @@ export const accounts = {
     emailPlaceholder: 'you@example.com',
     password: 'Password',
     currentPassword: 'Current password',
-    forgottenPasswordHint:
-      'Forgotten it? Sign out, then choose “Forgot password?”.',
     newPassword: 'New password',
     newPasswordHint: 'At least %{length} characters.',
     displayName: 'Display name',
@@ -69,6 +67,7 @@ export const accounts = {
     title: 'Reset your password',
     introduction:
       'We’ll e-mail you a code, and then you can choose a new password.',
+    request: 'Forgot it? E-mail me a code',
     submit: 'Save and sign in',
     signOutNotice: 'Every other device will be signed out.',
   },
