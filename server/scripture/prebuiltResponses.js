@@ -6,9 +6,10 @@ const compress = promisify(gzip);
 // Keyed by the loaded translation, so a new revision starts with no entries.
 const buffersByTranslation = new WeakMap();
 
-function encodeJson(body, encoding) {
+async function encodeJson(body, encoding) {
   const buffer = Buffer.from(JSON.stringify(body));
-  return encoding === 'gzip' ? compress(buffer) : buffer;
+  // A small Buffer is a view of a larger allocation, which this copy does not retain.
+  return new Uint8Array(encoding === 'gzip' ? await compress(buffer) : buffer);
 }
 
 function getBuffer({translation, cacheKey, createBody}, encoding) {

@@ -29,7 +29,9 @@ function requireBookName(translation, name) {
   return book.name;
 }
 
-function serializeChapter({id, revision, copyright}, {book, chapter, verses}) {
+function serializeChapter(translation, {book, chapter}) {
+  const {id, revision, copyright} = translation;
+  const verses = translation.readVerses({book, chapter});
   return {book, chapter, translation: id, revision, copyright, verses};
 }
 
@@ -37,29 +39,28 @@ export function createReadingRoutes(store) {
   async function sendChapter({params, request, response}) {
     const translation = await requireTranslation(store, params.translation);
     const book = requireBookName(translation, params.book);
-    const record = translation.findChapter(book, Number(params.chapter));
-    if (!record) {
+    const chapter = Number(params.chapter);
+    if (!translation.hasChapter(book, chapter)) {
       throw createNotFoundError(`${book} has no chapter ${params.chapter}.`);
     }
     await sendPrebuiltJson(request, response, {
       translation,
-      cacheKey: record,
-      createBody: () => serializeChapter(translation, record),
+      cacheKey: `${book} ${chapter}`,
+      createBody: () => serializeChapter(translation, {book, chapter}),
     });
   }
 
   async function sendBook({params, request, response}) {
     const translation = await requireTranslation(store, params.translation);
     const book = requireBookName(translation, params.book);
-    const records = translation.chapters.filter(
-      (record) => record.book === book,
-    );
     await sendPrebuiltJson(request, response, {
       translation,
       cacheKey: book,
       createBody: () =>
         createList(
-          records.map((record) => serializeChapter(translation, record)),
+          translation.chapters
+            .filter((entry) => entry.book === book)
+            .map((entry) => serializeChapter(translation, entry)),
         ),
     });
   }

@@ -4,7 +4,7 @@ import {eq} from 'drizzle-orm';
 
 import {detectMovedVerses} from './movedVerses.js';
 import {chapters, translations} from './tables.js';
-import {createTranslationText} from './translationText.js';
+import {createTranslationText, sortChapters} from './translationText.js';
 
 const REVISION_LENGTH = 12;
 
@@ -25,13 +25,13 @@ export async function saveTranslation(
   {id, name, copyright},
   chapterRecords,
 ) {
-  const text = createTranslationText(chapterRecords);
+  const sortedChapters = sortChapters(chapterRecords);
   const details = {
     name,
     copyright,
-    revision: computeRevision([copyright, text.chapters]),
-    books: [...new Set(text.chapters.map(({book}) => book))],
-    movedVerses: detectMovedVerses(text),
+    revision: computeRevision([copyright, sortedChapters]),
+    books: [...new Set(sortedChapters.map(({book}) => book))],
+    movedVerses: detectMovedVerses(createTranslationText(sortedChapters)),
   };
   await db.transaction(async (transaction) => {
     await transaction
@@ -41,6 +41,6 @@ export async function saveTranslation(
     await transaction.delete(chapters).where(eq(chapters.translationId, id));
     await transaction
       .insert(chapters)
-      .values(text.chapters.map((record) => ({translationId: id, ...record})));
+      .values(sortedChapters.map((record) => ({translationId: id, ...record})));
   });
 }

@@ -1,11 +1,12 @@
-import {intersectLists, intersectPair, mergeLists} from './sortedLists.js';
+import {intersectLists, intersectPair} from './sortedLists.js';
+import {assignTermId} from './termIds.js';
 
 // A position is verseIndex * POSITIONS_PER_VERSE + wordIndex, so consecutive
 // words have consecutive positions and a phrase cannot span two verses.
 const POSITIONS_PER_VERSE = 16384;
 const NO_POSITIONS = new Uint32Array();
-
-const verseIndexesByPositions = new WeakMap();
+// A rarer term's verse list is cheaper to recompute than to keep.
+const MIN_CACHED_POSITION_COUNT = 1000;
 
 function getVerseIndexes(positions) {
   const result = new Uint32Array(positions.length);
@@ -21,60 +22,57 @@ function getVerseIndexes(positions) {
   return result.subarray(0, resultLength);
 }
 
-function appendToGroup(groups, key, value) {
-  const group = groups.get(key);
-  if (group) {
-    group.push(value);
-  } else {
-    groups.set(key, [value]);
+/** Returns where each term's positions start, followed by the total position count. */
+function computeOffsets(wordIdsByVerse, termIdByWordId, termCount) {
+  const offsets = new Uint32Array(termCount + 1);
+  for (const wordIds of wordIdsByVerse) {
+    for (const wordId of wordIds) {
+      offsets[termIdByWordId[wordId] + 1]++;
+    }
   }
+  for (let termId = 1; termId <= termCount; termId++) {
+    offsets[termId] += offsets[termId - 1];
+  }
+  return offsets;
 }
 
-/** Builds a Map from term to positions. Verses are numbered from 0 in the order added. */
-export function createIndexBuilder() {
-  const positionsByTerm = new Map();
-  let verseCount = 0;
-
-  function addVerse(terms) {
-    const firstPosition = verseCount++ * POSITIONS_PER_VERSE;
-    terms.forEach((term, termIndex) =>
-      appendToGroup(positionsByTerm, term, firstPosition + termIndex),
-    );
-  }
-
-  function buildIndex() {
-    return new Map(
-      Array.from(positionsByTerm, ([term, positions]) => [
-        term,
-        new Uint32Array(positions),
-      ]),
-    );
-  }
-
-  return {addVerse, buildIndex};
-}
-
-/** Returns an index of the same verses in which each term is `getKey(term)`. */
-export function groupTerms(index, getKey) {
-  const groups = new Map();
-  for (const [term, positions] of index) {
-    appendToGroup(groups, getKey(term), positions);
-  }
-  return new Map(
-    Array.from(groups, ([key, group]) => [key, mergeLists(group)]),
+/**
+ * Indexes each word of `wordIdsByVerse` under the term `termByWordId[wordId]`.
+ * All positions share one array, grouped by term with a counting sort.
+ */
+export function createPositionalIndex(wordIdsByVerse, termByWordId) {
+  const idByTerm = new Map();
+  const termIdByWordId = termByWordId.map((term) =>
+    assignTermId(idByTerm, term),
   );
+  const offsets = computeOffsets(wordIdsByVerse, termIdByWordId, idByTerm.size);
+  const positions = new Uint32Array(offsets.at(-1));
+  const nextOffsets = offsets.slice();
+  wordIdsByVerse.forEach((wordIds, verseIndex) => {
+    wordIds.forEach((wordId, wordIndex) => {
+      const offset = nextOffsets[termIdByWordId[wordId]]++;
+      positions[offset] = verseIndex * POSITIONS_PER_VERSE + wordIndex;
+    });
+  });
+  return {idByTerm, offsets, positions, verseIndexesByTerm: new Map()};
 }
 
-function getPositions(index, term) {
-  return index.get(term) ?? NO_POSITIONS;
+function getPositions({idByTerm, offsets, positions}, term) {
+  const termId = idByTerm.get(term);
+  return termId === undefined
+    ? NO_POSITIONS
+    : positions.subarray(offsets[termId], offsets[termId + 1]);
 }
 
 function findTerm(index, term) {
   const positions = getPositions(index, term);
-  if (!verseIndexesByPositions.has(positions)) {
-    verseIndexesByPositions.set(positions, getVerseIndexes(positions));
+  if (positions.length < MIN_CACHED_POSITION_COUNT) {
+    return getVerseIndexes(positions);
   }
-  return verseIndexesByPositions.get(positions);
+  if (!index.verseIndexesByTerm.has(term)) {
+    index.verseIndexesByTerm.set(term, getVerseIndexes(positions));
+  }
+  return index.verseIndexesByTerm.get(term);
 }
 
 /** Returns the verses that have all of `terms`, in any order. */

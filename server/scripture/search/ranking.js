@@ -51,17 +51,17 @@ function* generateRanks(searchIndex, alternatives, matches) {
   yield matches;
 }
 
-function getTestamentRange({verses, oldTestamentVerseCount}, testament) {
+function getTestamentRange({verseCount, oldTestamentVerseCount}, testament) {
   return {
     start: testament === 'new' ? oldTestamentVerseCount : 0,
-    end: testament === 'old' ? oldTestamentVerseCount : verses.length,
+    end: testament === 'old' ? oldTestamentVerseCount : verseCount,
   };
 }
 
 /** Returns a flag per verse, set for the `matches` in `testament`, and their count. */
 function flagMatches(searchIndex, matches, testament) {
   const {start, end} = getTestamentRange(searchIndex, testament);
-  const flags = new Uint8Array(searchIndex.verses.length);
+  const flags = new Uint8Array(searchIndex.verseCount);
   let total = 0;
   for (let index = 0; index < matches.length; index++) {
     if (matches[index] >= start && matches[index] < end) {
@@ -89,7 +89,7 @@ function takeFlaggedVerses(ranks, flags, count) {
   return verseIndexes;
 }
 
-/** Returns `{verses, total}`: one page of matches, by rank, then in canonical order. */
+/** Returns `{verseIndexes, total}`: one page of matches, by rank, then in canonical order. */
 export function rankVerses(
   searchIndex,
   alternatives,
@@ -101,8 +101,5 @@ export function rankVerses(
   const verseIndexes = takeFlaggedVerses(ranks, flags, offset + limit).slice(
     offset,
   );
-  return {
-    verses: verseIndexes.map((verseIndex) => searchIndex.verses[verseIndex]),
-    total,
-  };
+  return {verseIndexes, total};
 }

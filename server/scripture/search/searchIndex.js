@@ -2,43 +2,53 @@ import {setImmediate} from 'node:timers/promises';
 
 import {findBook} from '@threefold/rules/books.js';
 
-import {createIndexBuilder, groupTerms} from './positionalIndex.js';
+import {createPositionalIndex} from './positionalIndex.js';
 import {getStem} from './stems.js';
+import {assignTermId} from './termIds.js';
 import {splitHyphenatedWords, splitWords} from './words.js';
+
+const CHAPTERS_PER_STEP = 20;
 
 const indexPromiseByTranslation = new WeakMap();
 
-// Yields between steps so that other requests are served during the build.
-async function buildSearchIndex(translation) {
-  const verses = [];
-  const indexBuilder = createIndexBuilder();
+async function tokenizeTranslation(translation) {
+  const idByWord = new Map();
+  const wordIdsByVerse = [];
   const partsByCompound = new Map();
-  for (const {book, chapter, verses: chapterVerses} of translation.chapters) {
-    for (const {n, text} of chapterVerses) {
-      verses.push({book, chapter, verse: n, text});
-      indexBuilder.addVerse(splitWords(text));
+  for (const [chapterIndex, chapter] of translation.chapters.entries()) {
+    for (const {text} of translation.readVerses(chapter)) {
+      wordIdsByVerse.push(
+        splitWords(text).map((word) => assignTermId(idByWord, word)),
+      );
       for (const parts of splitHyphenatedWords(text)) {
         partsByCompound.set(parts.join(''), parts);
       }
     }
-    if (chapter === 1) {
+    if (chapterIndex % CHAPTERS_PER_STEP === 0) {
       await setImmediate();
     }
   }
-  const words = indexBuilder.buildIndex();
+  return {vocabulary: [...idByWord.keys()], wordIdsByVerse, partsByCompound};
+}
+
+// Yields between steps so that other requests are served during the build.
+async function buildSearchIndex(translation) {
+  const {vocabulary, wordIdsByVerse, partsByCompound} =
+    await tokenizeTranslation(translation);
+  const words = createPositionalIndex(wordIdsByVerse, vocabulary);
   await setImmediate();
-  const stemByWord = new Map(
-    [...words.keys()].map((word) => [word, getStem(word)]),
+  const stemByWord = new Map(vocabulary.map((word) => [word, getStem(word)]));
+  await setImmediate();
+  const stems = createPositionalIndex(wordIdsByVerse, [...stemByWord.values()]);
+  const lastOldTestamentChapter = translation.chapters.findLast(
+    ({book}) => findBook(book).testament === 'old',
   );
-  await setImmediate();
 
   return {
-    verses,
-    oldTestamentVerseCount: verses.filter(
-      ({book}) => findBook(book).testament === 'old',
-    ).length,
+    verseCount: wordIdsByVerse.length,
+    oldTestamentVerseCount: lastOldTestamentChapter?.endIndex ?? 0,
     words,
-    stems: groupTerms(words, (word) => stemByWord.get(word)),
+    stems,
     stemByWord,
     partsByCompound,
   };

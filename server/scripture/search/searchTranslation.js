@@ -30,8 +30,8 @@ function searchByReference(translation, passage, {offset, limit}) {
 async function searchByWords(translation, query, options) {
   const searchIndex = await getSearchIndex(translation);
   const alternatives = parseQuery(query, searchIndex.partsByCompound);
-  const {verses, total} = rankVerses(searchIndex, alternatives, options);
-  const items = verses.map((verse) => ({
+  const {verseIndexes, total} = rankVerses(searchIndex, alternatives, options);
+  const items = verseIndexes.map(translation.readVerseAt).map((verse) => ({
     ...verse,
     matches: findMatchRanges(verse.text, alternatives, searchIndex.stemByWord),
   }));
@@ -62,7 +62,7 @@ export async function searchExactPhrase(translation, phrase, limit) {
     findPhrase(searchIndex.words, words).subarray(0, limit),
     (verseIndex) => ({
       translation: translation.id,
-      ...searchIndex.verses[verseIndex],
+      ...translation.readVerseAt(verseIndex),
     }),
   );
 }

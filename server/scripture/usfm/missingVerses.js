@@ -12,11 +12,12 @@ export function listMissingBooks(translation) {
 export function listMissingVerses(translation, standard) {
   return standard.chapters
     .filter(({book}) => translation.books.includes(book))
-    .flatMap(({book, chapter, verses}) => {
-      if (!translation.findChapter(book, chapter)) {
+    .flatMap(({book, chapter}) => {
+      if (!translation.hasChapter(book, chapter)) {
         return [{book, chapter}];
       }
-      return verses
+      return standard
+        .readVerses({book, chapter})
         .map(({n}) => ({book, chapter, verse: n}))
         .filter(
           (location) =>
