@@ -31,6 +31,7 @@ export async function startServerProcess(environment) {
   return {
     ...createTestClient(url),
     url,
+    pid: child.pid,
     /** Sends `signal`, and resolves to the exit code. */
     async stop(signal = 'SIGTERM') {
       child.kill(signal);

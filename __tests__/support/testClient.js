@@ -14,9 +14,13 @@ export function createSignUpBody(overrides) {
   };
 }
 
-/** Returns a JSON client for the server at `url`. */
-export function createTestClient(url) {
+/**
+ * Returns a JSON client for the server at `url`. `onResponse` receives
+ * `{method, path, status, durationMs}` for each completed request.
+ */
+export function createTestClient(url, {onResponse} = {}) {
   async function request(method, path, {token, body, headers} = {}) {
+    const startMs = performance.now();
     const response = await fetch(url + path, {
       method: method.toUpperCase(),
       headers: {
@@ -27,6 +31,8 @@ export function createTestClient(url) {
       body: JSON.stringify(body),
     });
     const text = await response.text();
+    const durationMs = performance.now() - startMs;
+    onResponse?.({method, path, status: response.status, durationMs});
     const isJson =
       text &&
       response.headers.get('Content-Type')?.includes('application/json');
