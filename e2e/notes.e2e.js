@@ -8,7 +8,8 @@ async function getServerNoteText(member) {
   return (await member.get('/notes')).body.items[0].text;
 }
 
-test.beforeEach(async ({phone: {page}, member}) => {
+// This hook does not use `phone`, so it runs before the phone signs in.
+test.beforeEach(async ({member}) => {
   await saveRemoteAnnotation(member, '/highlights/John/3/16', {
     colour: 'green',
   });
@@ -17,6 +18,9 @@ test.beforeEach(async ({phone: {page}, member}) => {
   });
   await saveRemoteAnnotation(member, '/bookmarks/John/11/35');
   await saveRemoteAnnotation(member, '/notes/James/1/19', {text: NOTE_TEXT});
+});
+
+test.beforeEach(async ({phone: {page}}) => {
   await page.getByTestId('tabs.read').click();
   await page.getByTestId('reader.notes').click();
   await expect(page.getByTestId('notes.row')).toHaveCount(4);
@@ -99,4 +103,21 @@ test('a swipe deletes a row without opening it', async ({
   await expect.poll(() => getServerNoteText(member)).toBeNull();
   await expect(page.getByTestId('notes.row')).toHaveCount(3);
   await expect(page.getByTestId('passage')).toHaveCount(0);
+});
+
+test('an edit from another phone arrives when the app resumes', async ({
+  phone,
+  member,
+}) => {
+  await saveRemoteAnnotation(member, '/notes/James/1/19', {
+    text: 'Edited elsewhere.',
+  });
+
+  await expect(async () => {
+    await phone.moveToBackground();
+    await phone.moveToForeground();
+    await expect(phone.page.getByText('Edited elsewhere.')).toBeVisible({
+      timeout: 2000,
+    });
+  }).toPass();
 });
