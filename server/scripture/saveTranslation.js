@@ -8,11 +8,12 @@ import {createTranslationText, sortChapters} from './translationText.js';
 
 const REVISION_LENGTH = 12;
 
-function computeRevision(content) {
-  return createHash('sha256')
-    .update(JSON.stringify(content))
-    .digest('hex')
-    .slice(0, REVISION_LENGTH);
+function computeRevision(copyright, chapterRecords) {
+  const hash = createHash('sha256').update(copyright);
+  for (const record of chapterRecords) {
+    hash.update(JSON.stringify(record));
+  }
+  return hash.digest('hex').slice(0, REVISION_LENGTH);
 }
 
 export async function isTranslationSaved(db, id) {
@@ -29,7 +30,7 @@ export async function saveTranslation(
   const details = {
     name,
     copyright,
-    revision: computeRevision([copyright, sortedChapters]),
+    revision: computeRevision(copyright, sortedChapters),
     books: [...new Set(sortedChapters.map(({book}) => book))],
     movedVerses: detectMovedVerses(createTranslationText(sortedChapters)),
   };
@@ -39,8 +40,12 @@ export async function saveTranslation(
       .values({id, ...details})
       .onConflictDoUpdate({target: translations.id, set: details});
     await transaction.delete(chapters).where(eq(chapters.translationId, id));
-    await transaction
-      .insert(chapters)
-      .values(sortedChapters.map((record) => ({translationId: id, ...record})));
+    // One statement per book, since the driver holds several copies of each.
+    for (const book of details.books) {
+      const rows = sortedChapters
+        .filter((record) => record.book === book)
+        .map((record) => ({translationId: id, ...record}));
+      await transaction.insert(chapters).values(rows);
+    }
   });
 }

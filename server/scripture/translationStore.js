@@ -10,6 +10,7 @@ export const REVISION_CHECK_INTERVAL_MS = 1000;
 export function createTranslationStore({db, clock}) {
   const cacheById = new Map();
   let recentList = {items: [], readAtMs: -Infinity};
+  let pendingRefresh = null;
 
   async function listTranslations() {
     const readAtMs = clock.now();
@@ -22,11 +23,22 @@ export function createTranslationStore({db, clock}) {
     return items;
   }
 
+  /** Requests that find the list expired share one query. */
+  async function listRecentTranslations() {
+    if (
+      Math.abs(clock.now() - recentList.readAtMs) < REVISION_CHECK_INTERVAL_MS
+    ) {
+      return recentList.items;
+    }
+    pendingRefresh ??= listTranslations().finally(() => {
+      pendingRefresh = null;
+    });
+    return pendingRefresh;
+  }
+
   async function findDetails(translationId) {
     const hasId = ({id}) => id === translationId;
-    const isFresh =
-      Math.abs(clock.now() - recentList.readAtMs) < REVISION_CHECK_INTERVAL_MS;
-    const recentDetails = isFresh ? recentList.items.find(hasId) : undefined;
+    const recentDetails = (await listRecentTranslations()).find(hasId);
     return recentDetails ?? (await listTranslations()).find(hasId);
   }
 
@@ -65,14 +77,21 @@ export function createTranslationStore({db, clock}) {
     return Promise.all((await listTranslations()).map(loadTranslation));
   }
 
-  /** Returns whether any translation has `location`, a `{book, chapter, verse}`. */
-  async function hasVerse(location) {
-    for (const details of await listTranslations()) {
+  async function isVerseInAny(detailsList, location) {
+    for (const details of detailsList) {
       if ((await loadTranslation(details)).findVerse(location)) {
         return true;
       }
     }
     return false;
+  }
+
+  /** Returns whether any translation has `location`, a `{book, chapter, verse}`. */
+  async function hasVerse(location) {
+    return (
+      (await isVerseInAny(await listRecentTranslations(), location)) ||
+      isVerseInAny(await listTranslations(), location)
+    );
   }
 
   return {
