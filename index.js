@@ -37,4 +37,5 @@ function PhoneApp() {
   return <App apiUrl={process.env.API_URL} services={services} />;
 }
 
+share.deleteSharedFiles();
 AppRegistry.registerComponent(appConfig.name, () => PhoneApp);

@@ -1,6 +1,7 @@
 import {NativeModules} from 'react-native';
 
-/** Blanks the app switcher. See ScreenPrivacyModule.kt and ScreenPrivacy.m. */
+/** Blanks the app switcher. See AppPrivacyModule.kt and AppPrivacy.m. */
 export const screenPrivacy = {
-  setEnabled: (isEnabled) => NativeModules.ScreenPrivacy.setEnabled(isEnabled),
+  setEnabled: (isEnabled) =>
+    NativeModules.AppPrivacy.setScreenPrivacy(isEnabled),
 };

@@ -1,7 +1,8 @@
 import {Base64} from 'js-base64';
+import {NativeModules} from 'react-native';
 import Share from 'react-native-share';
 
-/** Both methods also resolve when the share sheet is dismissed. */
+/** Sharing also resolves when the share sheet is dismissed. */
 export const share = {
   shareText: (text) => Share.open({message: text, failOnCancel: false}),
 
@@ -15,4 +16,7 @@ export const share = {
       useInternalStorage: true,
       failOnCancel: false,
     }),
+
+  /** Deletes the copies that `shareFile` left in the app's private storage. */
+  deleteSharedFiles: () => NativeModules.AppPrivacy.deleteSharedFiles(),
 };

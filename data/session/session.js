@@ -51,6 +51,7 @@ export async function loadSession({apiUrl, services, store, serverClock}) {
       return;
     }
     account.outbox.stop();
+    services.share.deleteSharedFiles();
     try {
       // The token goes last: if the app is killed midway, it is still there to
       // draw the 401 that repeats this cleanup.

@@ -82,6 +82,7 @@ export function createStandInServices({state = new Map(), onCall} = {}) {
     },
     share: {
       shareText: (text) => recordCall('shareText', text),
+      deleteSharedFiles: () => recordCall('deleteSharedFiles'),
       shareFile: (file) => recordCall('shareFile', file),
     },
     speech: createStandInSpeech(recordCall),

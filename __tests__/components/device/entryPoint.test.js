@@ -28,6 +28,10 @@ jest.mock('react-native-share', () => ({}));
 // Members through which tests control the stand-ins.
 const STAND_IN_CONTROLS = ['clock.setTime', 'network.setConnected'];
 
+NativeModules.AppPrivacy = {
+  deleteSharedFiles: jest.fn(),
+  setScreenPrivacy: jest.fn(),
+};
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../../index.js');
 const [, getRootComponent] = registerComponent.mock.lastCall;
@@ -59,9 +63,11 @@ test('every method of the stand-ins has a real implementation', () => {
 });
 
 test('screen privacy calls the native module', () => {
-  NativeModules.ScreenPrivacy = {setEnabled: jest.fn()};
-
   services.screenPrivacy.setEnabled(true);
 
-  expect(NativeModules.ScreenPrivacy.setEnabled).toHaveBeenCalledWith(true);
+  expect(NativeModules.AppPrivacy.setScreenPrivacy).toHaveBeenCalledWith(true);
+});
+
+test('a launch deletes files left by an earlier export', () => {
+  expect(NativeModules.AppPrivacy.deleteSharedFiles).toHaveBeenCalledTimes(1);
 });

@@ -85,3 +85,12 @@ test('deleting the account elsewhere wipes the device', async () => {
 
   assert.deepEqual([...device.services.storage.rows.keys()], ['version']);
 });
+
+test('ending the session deletes exported files', async () => {
+  await revokeToken();
+
+  assert.deepEqual(
+    device.services.calls.map(({name}) => name),
+    ['deleteSharedFiles'],
+  );
+});
