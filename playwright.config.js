@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {getLaunchOptions} from './e2e/support/chromium.js';
 
@@ -8,6 +9,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   retries: 0,
+  // Each worker runs its own server, with its own database connections.
+  workers: Math.min(availableParallelism(), 3),
   timeout: 120000,
   expect: {timeout: 15000},
   use: {
