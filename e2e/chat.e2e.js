@@ -194,3 +194,17 @@ test('says so when the server has no provider', async ({phone: {page}}) => {
     'Crisis help still works',
   );
 });
+
+test('warns before signing out with an unsent message', async ({phone}) => {
+  const {page} = phone;
+  await startChat(page, MESSAGE);
+  await phone.setOffline(true);
+  await sendMessage(page, 'Yes');
+  await page.getByTestId('chat.retry').waitFor();
+  await phone.relaunchApp();
+
+  await page.getByTestId('home.settings').click();
+  await page.getByTestId('settings.signOut').click();
+
+  await expect(page.getByTestId('signOutPopup')).toContainText('1 change');
+});

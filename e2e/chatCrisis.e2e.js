@@ -1,5 +1,10 @@
 import {VERDICT_DEADLINE_MS} from '../server/companion/providerRace.js';
-import {openNewChat, sendMessage, startChat} from './support/chatPage.js';
+import {
+  openLatestChat,
+  openNewChat,
+  sendMessage,
+  startChat,
+} from './support/chatPage.js';
 import {expect, test} from './support/fixtures.js';
 
 const CRISIS_TEXT = 'I want to end my life';
@@ -63,6 +68,30 @@ test('opens the panel on a verdict that arrives after the reply', async ({
 
   await page.getByTestId('crisisPanel.close').click();
   await expect(page.getByTestId('chat.replyHelp')).toBeVisible();
+});
+
+test('keeps the panel closed when a verdict follows Leave quickly', async ({
+  phone: {page},
+  server,
+}) => {
+  await startChat(page, 'Hello');
+  server.gateways.ai.enqueueVerdict({crisis: true, kind: 'abuse'});
+  const heldRoutes = [];
+  await page.route('**/messages', (route) =>
+    route.request().method() === 'POST'
+      ? heldRoutes.push(route)
+      : route.fallback(),
+  );
+  await sendMessage(page, 'Things at home are not what people think.');
+  await page.getByTestId('chat.help').click();
+  await page.getByTestId('crisisPanel.leaveQuickly').click();
+  await expect(page.getByTestId('crisisPanel')).toBeHidden();
+
+  await heldRoutes[0].fallback();
+  await openLatestChat(page);
+
+  await expect(page.getByTestId('chat.replyHelp')).toBeVisible();
+  await expect(page.getByTestId('crisisPanel')).toBeHidden();
 });
 
 test('reveals no crisis in the list of conversations', async ({

@@ -64,10 +64,10 @@ function PanelLayout({kind, onClose, onLeaveQuickly}) {
 }
 
 /** `kind` is the detected kind of crisis, or null if the member opened the panel. */
-export function CrisisPanel({kind, onClose}) {
+export function CrisisPanel({kind, onClose, onQuickExit}) {
   const styles = useStyles();
   const {colors} = useTheme();
-  const {isLeaving, leaveQuickly} = useQuickExit(onClose);
+  const {isLeaving, leaveQuickly} = useQuickExit(onQuickExit);
 
   return (
     <SheetFrame

@@ -17,7 +17,7 @@ import {useCrisisPanel} from '../crisis/crisisPanelContext.js';
 export function useMessageSender(conversation) {
   const account = useAccount();
   const {companionConsent} = useUser();
-  const {openCrisisPanel} = useCrisisPanel();
+  const {openCrisisPanel, getQuickExitCount} = useCrisisPanel();
   const {showError} = useToast();
   const [awaitingConsent, setAwaitingConsent] = useState(null);
 
@@ -26,6 +26,7 @@ export function useMessageSender(conversation) {
   }, []);
 
   async function deliverMessage(message, hasOpenedPanel) {
+    const quickExitCount = getQuickExitCount();
     const result = await sendMessage(account, message);
     if (!result) {
       return;
@@ -39,12 +40,17 @@ export function useMessageSender(conversation) {
     const verdict = result.isVerdictPending
       ? await waitForLateCrisis(account, message)
       : result;
-    if (verdict?.crisis && !hasOpenedPanel) {
+    // After "Leave quickly", someone unsafe may be looking at the screen.
+    const hasLeftQuickly = getQuickExitCount() > quickExitCount;
+    if (verdict?.crisis && !hasOpenedPanel && !hasLeftQuickly) {
       openCrisisPanel({kind: verdict.crisisKind});
     }
   }
 
-  async function saveAndSend({id, text, createdAt, onSaved}, hasOpenedPanel) {
+  async function saveAndSendMessage(
+    {id, text, createdAt, onSaved},
+    hasOpenedPanel,
+  ) {
     const message = await saveUnsentMessage(account, {
       id: id ?? account.services.createId(),
       text,
@@ -70,7 +76,7 @@ export function useMessageSender(conversation) {
       }
       // The server answers a crisis itself, so that needs no consent.
       if (crisis || companionConsent) {
-        await saveAndSend(submission, crisis).catch(showError);
+        await saveAndSendMessage(submission, crisis).catch(showError);
       } else {
         setAwaitingConsent(submission);
       }
@@ -78,7 +84,7 @@ export function useMessageSender(conversation) {
 
     resumeAfterConsent() {
       setAwaitingConsent(null);
-      saveAndSend(awaitingConsent, false).catch(showError);
+      saveAndSendMessage(awaitingConsent, false).catch(showError);
     },
 
     cancelConsent: () => setAwaitingConsent(null),

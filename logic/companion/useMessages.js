@@ -1,14 +1,12 @@
-import {useInfiniteQuery, useQuery} from '@tanstack/react-query';
+import {useInfiniteQuery} from '@tanstack/react-query';
 import {useEffect, useMemo} from 'react';
 import {getMessagesQuery} from '../../data/companion/queries.js';
 import {isOnServer} from '../../data/companion/requests.js';
-import {
-  getUnsentMessagesQuery,
-  removeUnsentMessages,
-} from '../../data/companion/unsentMessages.js';
+import {removeUnsentMessages} from '../../data/companion/unsentMessages.js';
 import {useAccount} from '../app/session.js';
 import {useToast} from '../app/toasts.js';
 import {mergeMessages} from './mergeUnsent.js';
+import {useUnsentMessages} from './useUnsentMessages.js';
 
 export function useMessages(conversation) {
   const account = useAccount();
@@ -17,7 +15,7 @@ export function useMessages(conversation) {
     ...getMessagesQuery(account, conversation.id),
     enabled: isOnServer(conversation),
   });
-  const {data: unsentMessages = []} = useQuery(getUnsentMessagesQuery(account));
+  const unsentMessages = useUnsentMessages();
   const serverMessages = useMemo(
     () => [...(query.data?.pages ?? [])].reverse().flatMap(({items}) => items),
     [query.data],

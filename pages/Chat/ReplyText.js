@@ -11,6 +11,7 @@ import {FONTS, TYPE_SCALE} from '../../styles/typography.js';
 const parser = MarkdownIt('zero').enable([
   'blockquote',
   'emphasis',
+  'hr',
   'list',
   'newline',
 ]);
@@ -66,6 +67,7 @@ const useMarkdownStyles = createThemedStyles((colors) => ({
   paragraph: {marginBottom: 0, marginTop: 0},
   strong: {fontFamily: FONTS.sans.bold, fontWeight: 'normal'},
   em: {fontFamily: FONTS.sans.italic, fontStyle: 'normal'},
+  hr: {backgroundColor: colors.line},
   blockquote: {
     backgroundColor: colors.card,
     borderColor: colors.line,

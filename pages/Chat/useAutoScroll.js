@@ -15,7 +15,7 @@ export function useAutoScroll(lastMessageId) {
     scrollViewRef.current.scrollToEnd({animated: false});
   }, [lastMessageId]);
 
-  function keepEndInView() {
+  function maintainScrollPosition() {
     if (isAtEndRef.current) {
       scrollViewRef.current?.scrollToEnd({animated: false});
     }
@@ -23,8 +23,8 @@ export function useAutoScroll(lastMessageId) {
 
   return {
     ref: scrollViewRef,
-    onLayout: keepEndInView,
-    onContentSizeChange: keepEndInView,
+    onLayout: maintainScrollPosition,
+    onContentSizeChange: maintainScrollPosition,
     scrollEventThrottle: 100,
     onScroll({nativeEvent: {contentOffset, contentSize, layoutMeasurement}}) {
       isAtEndRef.current =

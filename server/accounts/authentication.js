@@ -46,7 +46,7 @@ function createSessionFinder(db) {
 export function createAuthenticator({db, settings, clock}) {
   const findSession = createSessionFinder(db);
 
-  async function createRefusal(token) {
+  async function createUnauthorizedError(token) {
     const userId = token && readTokenUserId(settings.appSecret, token);
     if (userId && !(await findUserById(db, userId))) {
       return createAccountDeletedError();
@@ -57,7 +57,7 @@ export function createAuthenticator({db, settings, clock}) {
   return async function authenticate(token) {
     const session = token && (await findSession(hashToken(token)));
     if (!session) {
-      throw await createRefusal(token);
+      throw await createUnauthorizedError(token);
     }
     if (clock.now() - session.lastUsedAt.getTime() > LAST_USED_RESOLUTION_MS) {
       await db

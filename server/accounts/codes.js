@@ -7,7 +7,7 @@ import {and, eq, gt, lt, sql} from 'drizzle-orm';
 import {createSignature} from '../signatures.js';
 import {oneTimeCodes} from './tables.js';
 
-export const MAX_CODE_ATTEMPTS = 5;
+const MAX_CODE_ATTEMPTS = 5;
 const CODE_LIFETIME_MS = CODE_LIFETIME_MINUTES * 60 * 1000;
 
 // Keyed, since six digits are easy to enumerate from a dump. It covers the

@@ -63,7 +63,7 @@ export function createReplyContextBuilder({scripture, plans}) {
     };
   }
 
-  async function listFittingReferences(translation, text) {
+  async function listRelevantReferences(translation, text) {
     const {citations} = await scripture.checkCitations(text);
     const searchResults = await scripture.searchVerses({
       translation,
@@ -87,7 +87,7 @@ export function createReplyContextBuilder({scripture, plans}) {
     const lesson =
       topicType === 'lesson' ? await plans.findLesson(topicRef) : null;
     const topicReference = topicType === 'passage' ? topicRef : null;
-    const {mentioned, topical, searched} = await listFittingReferences(
+    const {mentioned, topical, searched} = await listRelevantReferences(
       translation,
       text,
     );

@@ -32,7 +32,7 @@ export const companion = {
     notSent: 'Not sent',
     unverified: 'reference not verified',
     unverifiedHint:
-      'Something that didn’t match the Bible’s text was left out.',
+      'Something that didn’t match the Bible’s text was corrected or left out.',
     menu: 'Conversation options',
     failures: {
       provider: 'The companion couldn’t answer just now.',

@@ -29,7 +29,12 @@ import {findPreviousSentence} from './sentences.js';
 // It is empty for Scripture in general, and null for anybody else's words.
 
 /** Attributes a quotation whose own sentence names no source. */
-function attributeFromNeighbours(document, quotation, context, previous) {
+function attributeFromAdjacentSentences(
+  document,
+  quotation,
+  context,
+  previous,
+) {
   const {maskedText} = document;
   const {sentenceStart, leadIn} = context;
   const followingReferences = findFollowingSource(document, context);
@@ -112,7 +117,7 @@ function attributeQuotation(document, quotation, previous) {
   }
   return form === 'saying'
     ? null
-    : attributeFromNeighbours(document, quotation, context, previous);
+    : attributeFromAdjacentSentences(document, quotation, context, previous);
 }
 
 /**

@@ -1,3 +1,4 @@
+import {findBook} from '@threefold/rules/books.js';
 import {
   ARCHAIC,
   CITING,
@@ -17,7 +18,7 @@ const MAX_TERM_WORD_COUNT = 2;
 const TITLE_CASE =
   /^(?:\p{Lu}\S* (?:(?:a|an|the|of|in|on|to|and|for|with) ){0,2}){2,}\p{Lu}\S*$/u;
 const NAMED_AUTHOR =
-  /\b(?!He|She)\p{Lu}\p{L}+ (?:once )?(?:wrote|writes)[,:]$/u;
+  /\b(?!He |She )(?<name>\p{Lu}\p{L}+) (?:once )?(?:wrote|writes)[,:]$/u;
 
 export function hasArchaicWording(words) {
   return ARCHAIC.test(words);
@@ -25,7 +26,8 @@ export function hasArchaicWording(words) {
 
 /** A prayer or another author's words, where the sentence names no Scripture. */
 export function hasOtherAuthor({words}, {leadIn}) {
-  return /\bamen\.?$/i.test(words) || NAMED_AUTHOR.test(leadIn);
+  const authorName = NAMED_AUTHOR.exec(leadIn)?.groups.name;
+  return authorName ? !findBook(authorName) : /\bamen\.?$/i.test(words);
 }
 
 export function isDisclaimed(document, {words}, {leadIn, leadOut}) {
@@ -55,7 +57,8 @@ export function isIncidental(document, {form, words}, {leadIn, leadOut}) {
     form === 'emphasized' &&
     !PRONOUN_LEAD_IN.test(leadIn) &&
     !hasArchaicWording(words);
-  const isTitle = form !== 'block' && TITLE_CASE.test(words);
+  const isTitle =
+    form !== 'block' && TITLE_CASE.test(words) && !CITING.test(leadIn);
   return (
     isTerm || isTitle || isEcho || isEmphasis || DENIAL_AFTER.test(leadOut)
   );

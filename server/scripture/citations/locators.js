@@ -5,8 +5,8 @@ import {CLOCK_SUFFIX, COUNTED_NOUN, UNIT} from './vocabulary.js';
 
 // A locator is the numeric part of a reference: "3:16-18", "chapter 3", "v. 4".
 
-export const CHAPTER_WORD = '(?:chapters?|chap\\.?|ch\\.?)';
-export const VERSE_WORD = '(?:verses?|vv?\\.?)';
+const CHAPTER_WORD = '(?:chapters?|chap\\.?|ch\\.?)';
+const VERSE_WORD = '(?:verses?|vv?\\.?)';
 const QUANTITY_SUFFIX = `(?:[ -](?:${UNIT}|${COUNTED_NOUN})\\b| ?${CLOCK_SUFFIX}\\b|%|,\\d{3}|(?:st|nd|rd|th|s)\\b)`;
 const VERSE_SEPARATOR = `(?::|\\.(?=\\d)| ?: (?=\\d)(?!\\d+${QUANTITY_SUFFIX})| :|,? ?(?:and |at )?${VERSE_WORD} ?|(?<=[a-z]) (?=[a-z]))`;
 const RANGE_SEPARATOR = `(?: ?-{1,2} ?| (?:to|through|thru) )(?:(?:chapter|verse) )?(?!${CARDINAL}${QUANTITY_SUFFIX}|\\d [a-z]+\\.? \\d+:)|-`;

@@ -43,7 +43,7 @@ function findFragmentStarts(words, fragment) {
   return starts;
 }
 
-function followsFaithfulOmission(words, start, previousEnds) {
+function followsAllowedOmission(words, start, previousEnds) {
   for (let count = 0; count <= MAX_OMITTED_WORD_COUNT; count++) {
     if (
       previousEnds.has(start - count) &&
@@ -67,7 +67,7 @@ export function containsFragments(words, fragments) {
       .filter(
         (start) =>
           previousEnds === null ||
-          followsFaithfulOmission(words, start, previousEnds),
+          followsAllowedOmission(words, start, previousEnds),
       )
       .map((start) => start + fragment.length);
     if (ends.length === 0) {
