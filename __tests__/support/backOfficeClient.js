@@ -14,6 +14,15 @@ export function getInputValue({html}, name) {
   return new RegExp(`name="${name}"[^>]* value="([^"]*)"`).exec(html)?.[1];
 }
 
+/** Encodes an array value as a repeated field. */
+function encodeFields(fields) {
+  return new URLSearchParams(
+    Object.entries(fields).flatMap(([name, value]) =>
+      [value].flat().map((item) => [name, item]),
+    ),
+  );
+}
+
 /** An HTTP client with a cookie and a CSRF token. Paths are relative to /admin. */
 export function createBackOfficeClient(server) {
   const session = {cookie: '', csrfToken: ''};
@@ -40,10 +49,12 @@ export function createBackOfficeClient(server) {
     };
   }
 
-  const get = (path) => sendRequest(path);
+  function get(path, query) {
+    return sendRequest(query ? `${path}?${encodeFields(query)}` : path);
+  }
 
   function post(path, fields) {
-    const body = new URLSearchParams({csrfToken: session.csrfToken, ...fields});
+    const body = encodeFields({csrfToken: session.csrfToken, ...fields});
     return sendRequest(path, {method: 'POST', body});
   }
 

@@ -1,4 +1,4 @@
-import {addDays} from '@threefold/rules/trivia/streaks.js';
+import {addDays} from '@threefold/rules/localDates.js';
 import moment from 'moment';
 import {View} from 'react-native';
 import {getText} from '../../logic/localization/index.js';

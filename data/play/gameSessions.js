@@ -1,6 +1,6 @@
+import {getLocalDate} from '@threefold/rules/localDates.js';
 import {scoreAnswers} from '@threefold/rules/trivia/scoring.js';
 import {getBestScore} from '@threefold/rules/trivia/stats.js';
-import {getLocalDate} from '@threefold/rules/trivia/streaks.js';
 import {GAME_SESSION_KIND, getCurrentStats} from './playerStats.js';
 
 /**

@@ -1,8 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
-import {
-  countStreakDays,
-  getLocalDate,
-} from '@threefold/rules/trivia/streaks.js';
+import {getLocalDate} from '@threefold/rules/localDates.js';
+import {countStreakDays} from '@threefold/rules/trivia/streaks.js';
 import {
   addPendingGames,
   createStatsQuery,

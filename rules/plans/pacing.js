@@ -1,14 +1,12 @@
-import moment from 'moment-timezone';
+import {addDays, getLocalDate, getLocalTimeMs} from '../localDates.js';
 
 // An enrollment carries `lessons`, its plan's `{id, dayIndex, title}` in order,
 // and `completions`, each `{lessonId, completedAt, timeZone}`.
 
 /** Returns the first midnight after `completion`, in its own time zone. */
 export function getNextMidnightMs({completedAt, timeZone}) {
-  const nextDate = moment
-    .utc(moment.tz(completedAt, timeZone).format('YYYY-MM-DD'))
-    .add(1, 'day');
-  return moment.tz(nextDate.format('YYYY-MM-DD'), timeZone).valueOf();
+  const nextDate = addDays(getLocalDate(completedAt, timeZone), 1);
+  return getLocalTimeMs(nextDate, timeZone);
 }
 
 /**

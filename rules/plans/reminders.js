@@ -1,4 +1,9 @@
-import moment from 'moment-timezone';
+import {
+  addDays,
+  getLocalDate,
+  getLocalTimeMs,
+  getWeekdayIndex,
+} from '../localDates.js';
 import {getUnlockTimeMs} from './pacing.js';
 
 // iOS keeps at most 64 pending notifications. Each launch schedules them afresh.
@@ -31,22 +36,20 @@ export function listReminders({settings, enrollments, nowMs, timeZone}) {
     return [];
   }
   const dueTimeMs = Math.min(...activeEnrollments.map(getUnlockTimeMs));
-  const today = moment.tz(nowMs, timeZone).format('YYYY-MM-DD');
+  const today = getLocalDate(nowMs, timeZone);
   const reminders = [];
 
   for (let dayOffset = 0; dayOffset < SCHEDULED_DAY_COUNT; dayOffset++) {
-    const day = moment.utc(today).add(dayOffset, 'days');
-    const weekdayIndex = day.isoWeekday() - 1;
-    const localTime = day
-      .set(getReminderTime(settings, weekdayIndex))
-      .format('YYYY-MM-DD HH:mm');
-    const timestamp = moment.tz(localTime, timeZone).valueOf();
+    const date = addDays(today, dayOffset);
+    const weekdayIndex = getWeekdayIndex(date);
+    const timeOfDay = getReminderTime(settings, weekdayIndex);
+    const timestamp = getLocalTimeMs(date, timeZone, timeOfDay);
     if (
       settings.weekdays[weekdayIndex].isEnabled &&
       timestamp > nowMs &&
       timestamp >= dueTimeMs
     ) {
-      reminders.push({date: day.format('YYYY-MM-DD'), timestamp});
+      reminders.push({date, timestamp});
     }
   }
   return reminders;

@@ -1,16 +1,4 @@
-import moment from 'moment-timezone';
-
-// A date is a 'YYYY-MM-DD' string. Date arithmetic runs in UTC, where every day
-// has 24 hours, so daylight saving cannot affect it.
-const DATE_FORMAT = 'YYYY-MM-DD';
-
-export function getLocalDate(time, timeZone) {
-  return moment.tz(time, timeZone).format(DATE_FORMAT);
-}
-
-export function addDays(date, dayCount) {
-  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
-}
+import {addDays} from '../localDates.js';
 
 /**
  * Counts the consecutive dates that end `playedDates` (distinct, ascending), or

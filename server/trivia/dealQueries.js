@@ -1,8 +1,9 @@
 import {and, eq, gte, isNull, lt, notInArray} from 'drizzle-orm';
+import {CARD_ID_COLUMN} from './cards.js';
 import {latestAnswers, triviaQuestions} from './tables.js';
 
 const DEALT_COLUMNS = {
-  id: triviaQuestions.id,
+  id: CARD_ID_COLUMN,
   category: triviaQuestions.category,
   statement: triviaQuestions.statement,
   isTrue: triviaQuestions.isTrue,

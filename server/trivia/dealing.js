@@ -40,20 +40,20 @@ async function dealPage(db, userId, {category, startId, offset}, pageSize) {
     listAnsweredQuestions(db, {...filter, isCorrect: false}),
     listUnseenQuestions(db, {...filter, startId}),
   ]);
-  const preferred = interleaveLists(missed, unseen).slice(0, filter.limit);
-  const shortfall = filter.limit - preferred.length;
-  const known =
-    shortfall > 0
+  const prioritized = interleaveLists(missed, unseen).slice(0, filter.limit);
+  const missingCount = filter.limit - prioritized.length;
+  const answeredCorrectly =
+    missingCount > 0
       ? await listAnsweredQuestions(db, {
           ...filter,
           isCorrect: true,
-          limit: shortfall,
+          limit: missingCount,
         })
       : [];
-  const knownOffset = Math.max(0, offset - preferred.length);
+  const correctOffset = Math.max(0, offset - prioritized.length);
   return [
-    ...shuffleQuestions(preferred.slice(offset)),
-    ...shuffleQuestions(known.slice(knownOffset)),
+    ...shuffleQuestions(prioritized.slice(offset)),
+    ...shuffleQuestions(answeredCorrectly.slice(correctOffset)),
   ];
 }
 
@@ -86,8 +86,9 @@ export async function dealQuestions(db, userId, {mode, category, cursor}) {
   if (isCategoryEmpty || !nextPosition) {
     return createList(questions);
   }
-  return createList(questions, {
-    cursor: formatDealCursor(nextPosition),
-    hasMore: true,
-  });
+  const nextCursor = formatDealCursor(nextPosition);
+  // An empty page is skipped, since it would leave the game without a card.
+  return questions.length === 0
+    ? dealQuestions(db, userId, {mode, category, cursor: nextCursor})
+    : createList(questions, {cursor: nextCursor, hasMore: true});
 }

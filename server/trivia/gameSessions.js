@@ -1,9 +1,11 @@
+import {getLocalDate} from '@threefold/rules/localDates.js';
 import {MAX_CLOCK_SKEW_MS} from '@threefold/rules/trivia/gameSessions.js';
 import {scoreAnswers} from '@threefold/rules/trivia/scoring.js';
-import {getLocalDate} from '@threefold/rules/trivia/streaks.js';
-import {and, eq, inArray, lte, sql} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import {createNotFoundError, createValidationError} from '../http/errors.js';
-import {gameSessions, latestAnswers, triviaQuestions} from './tables.js';
+import {findCardsById} from './cards.js';
+import {saveLatestAnswers} from './latestAnswers.js';
+import {gameSessions} from './tables.js';
 
 const SESSION_COLUMNS = {
   id: gameSessions.id,
@@ -35,24 +37,18 @@ async function findGameSession(db, userId, id) {
   return session ?? null;
 }
 
-/** Adds `isCorrect` to each answer. Retired questions are graded like any other. */
-async function gradeAnswers(db, {mode, answers}) {
-  const questionIds = answers.map(({questionId}) => questionId);
-  const questions = await db
-    .select({id: triviaQuestions.id, isTrue: triviaQuestions.isTrue})
-    .from(triviaQuestions)
-    .where(inArray(triviaQuestions.id, questionIds));
-  if (questions.length < answers.length) {
+/** Adds `isCorrect` to each answer, by its card as it was dealt. */
+function gradeAnswers({mode, answers}, cardsById) {
+  if (!answers.every(({questionId}) => cardsById.has(questionId))) {
     throw createValidationError({
       answers: 'This game has a question that we do not recognise.',
     });
   }
 
-  const isTrueById = new Map(questions.map(({id, isTrue}) => [id, isTrue]));
   const gradedAnswers = answers.map(({questionId, answer}) => ({
     questionId,
     answer,
-    isCorrect: answer === isTrueById.get(questionId),
+    isCorrect: answer === cardsById.get(questionId).isTrue,
   }));
   const hasAnswerAfterMiss = gradedAnswers
     .slice(0, -1)
@@ -65,34 +61,17 @@ async function gradeAnswers(db, {mode, answers}) {
   return gradedAnswers;
 }
 
-async function saveLatestAnswers(transaction, {userId, answers, endedAt}) {
-  const rows = answers
-    .map(({questionId, isCorrect}) => ({
-      userId,
-      questionId,
-      isCorrect,
-      answeredAt: endedAt,
-    }))
-    // One lock order prevents a deadlock between concurrent games of a member.
-    .sort((first, second) => first.questionId.localeCompare(second.questionId));
-  await transaction
-    .insert(latestAnswers)
-    .values(rows)
-    .onConflictDoUpdate({
-      target: [latestAnswers.userId, latestAnswers.questionId],
-      set: {isCorrect: sql`excluded.is_correct`, answeredAt: endedAt},
-      setWhere: lte(latestAnswers.answeredAt, endedAt),
-    });
-}
-
 async function insertGameSession({db, clock}, userId, input) {
-  const endedAt = new Date(input.endedAt);
-  if (endedAt.getTime() > clock.now() + MAX_CLOCK_SKEW_MS) {
+  const nowMs = clock.now();
+  const endedAtMs = Date.parse(input.endedAt);
+  if (endedAtMs > nowMs + MAX_CLOCK_SKEW_MS) {
     throw createValidationError({
       endedAt: 'This game ends in the future. Check the time on your phone.',
     });
   }
-  const answers = await gradeAnswers(db, input);
+  const cardIds = input.answers.map(({questionId}) => questionId);
+  const cardsById = await findCardsById(db, cardIds);
+  const answers = gradeAnswers(input, cardsById);
   const score = scoreAnswers(answers);
   const row = {
     ...input,
@@ -100,9 +79,9 @@ async function insertGameSession({db, clock}, userId, input) {
     answers,
     correct: score.correctCount,
     xpEarned: score.xp,
-    endedAt,
-    playedDate: getLocalDate(endedAt, input.timeZone),
-    receivedAt: new Date(clock.now()),
+    endedAt: new Date(endedAtMs),
+    playedDate: getLocalDate(Math.min(endedAtMs, nowMs), input.timeZone),
+    receivedAt: new Date(nowMs),
   };
 
   await db.transaction(async (transaction) => {
@@ -111,7 +90,7 @@ async function insertGameSession({db, clock}, userId, input) {
       .values(row)
       .onConflictDoNothing();
     if (rowCount > 0 && answers.length > 0) {
-      await saveLatestAnswers(transaction, row);
+      await saveLatestAnswers(transaction, row, cardsById);
     }
   });
 }

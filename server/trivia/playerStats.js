@@ -1,8 +1,6 @@
+import {getLocalDate} from '@threefold/rules/localDates.js';
 import {formatBestKey} from '@threefold/rules/trivia/stats.js';
-import {
-  countStreakDays,
-  getLocalDate,
-} from '@threefold/rules/trivia/streaks.js';
+import {countStreakDays} from '@threefold/rules/trivia/streaks.js';
 import {desc, eq, max, sum} from 'drizzle-orm';
 import {gameSessions} from './tables.js';
 

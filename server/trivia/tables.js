@@ -11,7 +11,7 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {users} from '../accounts/index.js';
+import {createUserReference} from '../accounts/index.js';
 
 /** Rows are retired, never deleted, so a game that is already dealt can be scored. */
 export const triviaQuestions = pgTable(
@@ -21,6 +21,9 @@ export const triviaQuestions = pgTable(
     category: text().notNull(),
     statement: text().notNull(),
     isTrue: boolean().notNull(),
+    // Whether `isTrue` differs from the original answer. See cards.js.
+    isReversed: boolean().notNull().default(false),
+    reversedId: uuid().unique('trivia_questions_reversed_id_unique'),
     reference: text().notNull(),
     explanation: text().notNull(),
     difficulty: text().notNull(),
@@ -38,9 +41,7 @@ export const gameSessions = pgTable(
   'game_sessions',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, {onDelete: 'cascade'}),
+    userId: createUserReference(),
     mode: text().notNull(),
     category: text().notNull(),
     // [{questionId, answer, isCorrect}], as graded when the game was received.
@@ -49,7 +50,7 @@ export const gameSessions = pgTable(
     xpEarned: integer().notNull(),
     endedAt: timestamp({withTimezone: true}).notNull(),
     timeZone: text().notNull(),
-    // The date of `endedAt` in `timeZone`.
+    // The date in `timeZone` of `endedAt`, or of `receivedAt` if that is earlier.
     playedDate: date().notNull(),
     receivedAt: timestamp({withTimezone: true}).notNull(),
   },
@@ -62,9 +63,7 @@ export const gameSessions = pgTable(
 export const latestAnswers = pgTable(
   'trivia_latest_answers',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, {onDelete: 'cascade'}),
+    userId: createUserReference(),
     questionId: uuid()
       .notNull()
       .references(() => triviaQuestions.id),

@@ -1,10 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {getLocalDate} from '@threefold/rules/localDates.js';
 import {addGameSession} from '@threefold/rules/trivia/stats.js';
-import {
-  countStreakDays,
-  getLocalDate,
-} from '@threefold/rules/trivia/streaks.js';
+import {countStreakDays} from '@threefold/rules/trivia/streaks.js';
 import fc from 'fast-check';
 
 const MINUTE_MS = 60000;

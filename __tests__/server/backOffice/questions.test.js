@@ -49,12 +49,12 @@ test('search ignores case, word order and the kind of apostrophe', async () => {
   assert.match(text, /1 question .*Zelophehad’s heirs/);
 });
 
-test('search treats % as text', async () => {
-  assert.match(
-    (await editor.get('/trivia?search=%25')).text,
-    /No question matches/,
-  );
-});
+for (const search of ['%', '.*', '[a', '\\w', '***:a']) {
+  test(`search treats ${search} as text`, async () => {
+    const {text} = await editor.get('/trivia', {search});
+    assert.match(text, /No question matches/);
+  });
+}
 
 test('filters narrow the list to one side of a category', async () => {
   const [, falseCount] = await readPlacesBalance();

@@ -16,8 +16,8 @@ after(() => server.close());
 
 const collectIds = (questions) => new Set(questions.map(({id}) => id));
 
-async function dealAllPages(mode) {
-  const questions = [];
+async function fetchPages(mode) {
+  const pages = [];
   let page = {cursor: '', hasMore: true};
   while (page.hasMore) {
     page = (
@@ -25,9 +25,13 @@ async function dealAllPages(mode) {
         `/trivia/questions?category=people&mode=${mode}&cursor=${page.cursor}`,
       )
     ).body;
-    questions.push(...page.items);
+    pages.push(page);
   }
-  return questions;
+  return pages;
+}
+
+async function dealAllPages(mode) {
+  return (await fetchPages(mode)).flatMap(({items}) => items);
 }
 
 async function listPeopleQuestions() {
@@ -115,6 +119,12 @@ for (const mode of ['timed', 'sudden-death']) {
     assert.equal(collectIds(questions).size, 1000);
   });
 }
+
+test('no page before the last is empty', async () => {
+  const pages = await fetchPages('timed');
+
+  assert.ok(pages.slice(0, -1).every(({items}) => items.length > 0));
+});
 
 test('a game of the whole bank can be recorded', async () => {
   const questions = await dealAllPages('sudden-death');

@@ -59,6 +59,14 @@ test('two games on one day add one day to the streak', async () => {
   assert.equal((await getStats()).streakDays, 1);
 });
 
+test('a phone clock that is ahead does not count a game for tomorrow', async () => {
+  server.clock.setTime(Date.parse('2027-01-13T23:57:00-05:00'));
+
+  await playGame(member, {endedAt: '2027-01-14T00:01:00-05:00'});
+
+  assert.equal((await getStats()).lastPlayedDate, '2027-01-13');
+});
+
 test('a late result fills the gap in a streak', async () => {
   await playOnDate('2027-01-10');
   await playOnDate('2027-01-12');
