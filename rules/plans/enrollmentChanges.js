@@ -47,6 +47,24 @@ function assertCompletionAllowed(enrollment, change) {
   }
 }
 
+/**
+ * Whether `completion` replaces `existing`, of the same lesson. The earlier day
+ * counts, so the days queued after it on an offline phone are not refused.
+ */
+function isEarlierValidCompletion(enrollment, completion, existing) {
+  const {completions} = enrollment;
+  const previousEnrollment = {
+    ...enrollment,
+    completions: completions.slice(0, completions.indexOf(existing)),
+  };
+  const timeMs = Date.parse(completion.completedAt);
+  return (
+    isBefore(completion.completedAt, existing.completedAt) &&
+    getNextMidnightMs(completion) < getNextMidnightMs(existing) &&
+    getLessonState(previousEnrollment, completion.lessonId, timeMs) === 'open'
+  );
+}
+
 function completeLesson(enrollment, change) {
   const {lessonId, changedAt, timeZone} = change;
   const completion = {lessonId, completedAt: changedAt, timeZone};
@@ -54,18 +72,18 @@ function completeLesson(enrollment, change) {
     return {};
   }
   const existing = findCompletion(enrollment, lessonId);
-  if (existing) {
-    // The earlier day counts, so the days queued after it are not refused.
-    const isEarlierDay =
-      getNextMidnightMs(completion) < getNextMidnightMs(existing);
-    return {
-      completions: enrollment.completions.map((other) =>
-        other === existing && isEarlierDay ? completion : other,
-      ),
-    };
+  if (!existing) {
+    assertCompletionAllowed(enrollment, change);
+    return {completions: [...enrollment.completions, completion]};
   }
-  assertCompletionAllowed(enrollment, change);
-  return {completions: [...enrollment.completions, completion]};
+  if (!isEarlierValidCompletion(enrollment, completion, existing)) {
+    return {};
+  }
+  return {
+    completions: enrollment.completions.map((other) =>
+      other === existing ? completion : other,
+    ),
+  };
 }
 
 function undoCompletion(enrollment, {lessonId, changedAt}) {

@@ -17,7 +17,7 @@ function findLessonOfDay(plan, dayIndex) {
   return plan.lessons.find((lesson) => lesson.dayIndex === dayIndex);
 }
 
-function assertFinishedIfLive(plan, isFinished) {
+function assertFinishedUnlessDraft(plan, isFinished) {
   if (!isFinished && plan.status !== 'draft') {
     throw new HttpError(
       409,
@@ -38,7 +38,7 @@ export function createLessonEditing({db, clock}) {
   /** Fills the empty day `dayIndex`. A `dayIndex` past the end appends one day. */
   function addLesson({planId, dayIndex, content, isFinished}) {
     return runPlanTransaction(db, planId, async (plan, transaction) => {
-      assertFinishedIfLive(plan, isFinished);
+      assertFinishedUnlessDraft(plan, isFinished);
       if (findLessonOfDay(plan, dayIndex)) {
         throw new HttpError(
           409,
@@ -58,7 +58,7 @@ export function createLessonEditing({db, clock}) {
 
   function updateLesson({planId, lessonId, version, content, isFinished}) {
     return runPlanTransaction(db, planId, async (plan, transaction) => {
-      assertFinishedIfLive(plan, isFinished);
+      assertFinishedUnlessDraft(plan, isFinished);
       if (requireLesson(plan, lessonId).version !== version) {
         throw new HttpError(
           409,

@@ -11,13 +11,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {users} from '../accounts/index.js';
-
-function createUserIdColumn() {
-  return uuid()
-    .notNull()
-    .references(() => users.id, {onDelete: 'cascade'});
-}
+import {createUserReference} from '../accounts/index.js';
 
 export const plans = pgTable('plans', {
   id: uuid().primaryKey().defaultRandom(),
@@ -59,7 +53,7 @@ export const enrollments = pgTable(
   'enrollments',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: createUserIdColumn(),
+    userId: createUserReference(),
     planId: uuid()
       .notNull()
       .references(() => plans.id),
@@ -77,7 +71,7 @@ export const enrollments = pgTable(
 export const journalEntries = pgTable(
   'journal_entries',
   {
-    userId: createUserIdColumn(),
+    userId: createUserReference(),
     enrollmentId: uuid()
       .notNull()
       .references(() => enrollments.id, {onDelete: 'cascade'}),

@@ -81,6 +81,31 @@ test('offline days stand although another phone repeated day 1 later', () => {
   assert.equal(result.currentDay, 3);
 });
 
+test('a repeat dated when the lesson was locked does not open the next day', () => {
+  assertRefused(
+    createEnrollment(),
+    [
+      createCompletion(1, MONDAY),
+      createCompletion(2, TUESDAY),
+      createCompletion(2, MONDAY_EVENING),
+      createCompletion(3, TUESDAY),
+    ],
+    'lesson_locked',
+  );
+});
+
+test('a repeat from a zone further east does not open the next day', () => {
+  assertRefused(
+    createEnrollment(),
+    [
+      createCompletion(1, MONDAY),
+      {...createCompletion(1, MONDAY), timeZone: 'Asia/Tokyo'},
+      createCompletion(2, MONDAY_EVENING),
+    ],
+    'lesson_locked',
+  );
+});
+
 test('an outdated pause does not override a later resume', () => {
   const result = applyChanges(createEnrollment(), [
     {type: 'pause', changedAt: MONDAY},

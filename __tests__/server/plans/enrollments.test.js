@@ -71,6 +71,16 @@ test('pacing is judged at completedAt, by the local midnight', async () => {
   assert.deepEqual([beforeMidnight.status, atMidnight.status], [409, 200]);
 });
 
+test('a daily plan accepts days dated before the account was created', async () => {
+  const enrollment = await startPlan(member);
+  for (const {dayIndex} of enrollment.lessons) {
+    await enrollment.completeDay(dayIndex, {
+      completedAt: `2020-01-0${dayIndex}T12:00:00Z`,
+    });
+  }
+  assert.equal((await enrollment.fetchEnrollment()).status, 'completed');
+});
+
 test('a future completedAt counts as now', async () => {
   server.clock.setTime(Date.parse('2027-01-04T17:00:00Z'));
   const {completeDay} = await startPlan(member);
