@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {describePhoneDamage} from '../../../server/backOffice/providers/phoneDamage.js';
+import {describePhoneCorruption} from '../../../server/backOffice/providers/phoneCorruption.js';
 import {
   CellError,
   readBoolean,
   readText,
 } from '../../../server/backOffice/spreadsheets/cells.js';
-import {createDayReader} from '../../../server/backOffice/spreadsheets/dayCells.js';
+import {createDateReader} from '../../../server/backOffice/spreadsheets/dateCells.js';
 
 function readDay(cell, otherCells = []) {
-  return createDayReader([cell, ...otherCells])(cell);
+  return createDateReader([cell, ...otherCells])(cell);
 }
 
 for (const cell of [
@@ -89,7 +89,7 @@ for (const [phone, country] of [
   [988, 'US'],
 ]) {
   test(`accepts the phone ${JSON.stringify(phone)} in ${country}`, () => {
-    assert.equal(describePhoneDamage(phone, country), null);
+    assert.equal(describePhoneCorruption(phone, country), null);
   });
 }
 
@@ -101,6 +101,6 @@ for (const [phone, country, expectedMessage] of [
   ['988.0', 'US', /rewritten/],
 ]) {
   test(`refuses the phone ${JSON.stringify(phone)} in ${country}`, () => {
-    assert.match(describePhoneDamage(phone, country), expectedMessage);
+    assert.match(describePhoneCorruption(phone, country), expectedMessage);
   });
 }

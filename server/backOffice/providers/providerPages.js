@@ -1,6 +1,7 @@
 import {providerInputSchema} from '@threefold/rules/providers/schemas.js';
 import {Router} from 'express';
 import {createNotFoundError} from '../../http/errors.js';
+import {isNewDuplicate} from '../duplicates.js';
 import {LABELS} from '../labels.js';
 import {createMatchKey, normalizeLine} from '../text.js';
 import {
@@ -48,15 +49,15 @@ export function createProviderPages({providers}) {
       url: completeWebAddress(form.url),
       sources: splitWebAddresses(form.sources),
     };
-    const key = getProviderKey(form);
-    const matches = (await providers.listProviders()).filter(
-      (provider) => getProviderKey(provider) === key,
-    );
-    const hasDuplicate =
-      matches.length > 0 && !matches.some((provider) => provider.id === id);
+    const isDuplicate = isNewDuplicate({
+      values: form,
+      ownId: id,
+      storedRows: await providers.listProviders(),
+      getKey: getProviderKey,
+    });
     return parseFields(providerInputSchema, input, {
       ...(!form.country && {country: 'Choose a country.'}),
-      ...(hasDuplicate && {
+      ...(isDuplicate && {
         name: 'This country already has a help line with that name.',
       }),
     });

@@ -5,10 +5,10 @@ import {
   createChoiceReader,
   readText,
 } from '../spreadsheets/cells.js';
-import {createDayReader} from '../spreadsheets/dayCells.js';
+import {createDateReader} from '../spreadsheets/dateCells.js';
 import {ID_COLUMN} from '../spreadsheets/idColumn.js';
 import {createMatchKey, formatList} from '../text.js';
-import {describePhoneDamage} from './phoneDamage.js';
+import {describePhoneCorruption} from './phoneCorruption.js';
 import {completeWebAddress, splitWebAddresses} from './webAddresses.js';
 
 const DEFAULTS = {topic: 'general', hours: null, url: null};
@@ -100,7 +100,7 @@ const COLUMNS = [
     aliases: ['Checked', 'Checked on', 'Verified', 'Verified on'],
     isRequired: true,
     hint: 'The day you checked the number, such as 31 January 2027',
-    createCellReader: createDayReader,
+    createCellReader: createDateReader,
   },
   {
     name: 'sources',
@@ -144,11 +144,11 @@ export function createProviderSheet({providers}) {
 
   function validateValues({phone = '', ...cellValues}) {
     const values = {...cellValues, phone: String(phone)};
-    const phoneDamage =
-      values.country && describePhoneDamage(phone, values.country);
+    const phoneCorruption =
+      values.country && describePhoneCorruption(phone, values.country);
     const errors = {
       ...findFieldErrors(values),
-      ...(phoneDamage && {phone: phoneDamage}),
+      ...(phoneCorruption && {phone: phoneCorruption}),
     };
     return {values, errors};
   }

@@ -6,7 +6,7 @@ import {MAX_CELL_LENGTH} from './limits.js';
 
 const FORMULA_ERROR_PATTERN = /^#(?:N\/A|NAME\?|[A-Z]+!|DIV\/0!|#+)$/;
 // NUL, a lone surrogate, the replacement character, or UTF-8 read as Windows-1252.
-const GARBLED_TEXT_PATTERN = /[\0\p{Cs}\ufffd]|â€|Ã[\u00a1-\u00bf]/u;
+const ENCODING_ERROR_PATTERN = /[\0\p{Cs}\ufffd]|â€|Ã[\u00a1-\u00bf]/u;
 
 /** A cell that cannot be read. Editors see `message`. */
 export class CellError extends Error {}
@@ -24,7 +24,7 @@ export function readText(cell) {
   if (FORMULA_ERROR_PATTERN.test(text)) {
     throw new CellError(`This cell holds the spreadsheet error ${text}.`);
   }
-  if (GARBLED_TEXT_PATTERN.test(text)) {
+  if (ENCODING_ERROR_PATTERN.test(text)) {
     throw new CellError('Some letters here are garbled. Type them again.');
   }
   return unescapeText(text);

@@ -53,14 +53,14 @@ function readCells(row, header) {
 /** Returns `{values, messagesByIndex}`, with a message for each faulty cell. */
 async function readRow(row, header, validateValues) {
   // An unquoted delimiter shifts the later cells, so none of them can be trusted.
-  const strayIndex = row.cells.findIndex(
+  const unlabelledIndex = row.cells.findIndex(
     (cell, index) =>
       index > 0 && !isBlankCell(cell) && isBlankCell(header.cells[index]),
   );
-  if (strayIndex !== -1) {
+  if (unlabelledIndex !== -1) {
     const message =
       'This column has no heading. Check that the row’s cells haven’t shifted, or give the column a heading.';
-    return {messagesByIndex: {[strayIndex]: message}};
+    return {messagesByIndex: {[unlabelledIndex]: message}};
   }
   const cells = readCells(row, header);
   const {values, errors} = await validateValues(cells.values);

@@ -8,7 +8,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 const TEXT_FORMAT = '@';
 const DEFAULT_COLUMN_WIDTH = 18;
 // Rows formatted as Text below the data keep the leading zeros of what is typed.
-const SPARE_ROW_COUNT = 300;
+const BLANK_ROW_COUNT = 300;
 
 function createTable(columns, rows) {
   return [
@@ -33,10 +33,10 @@ function createTextCell(text) {
 
 function writeWorkbook(columns, rows) {
   const [headings, ...dataRows] = createTable(columns, rows);
-  const spareRows = Array(SPARE_ROW_COUNT).fill(columns.map(() => ''));
+  const blankRows = Array(BLANK_ROW_COUNT).fill(columns.map(() => ''));
   const sheetData = [
     headings.map((value) => ({value, fontWeight: 'bold'})),
-    ...[...dataRows, ...spareRows].map((texts) => texts.map(createTextCell)),
+    ...[...dataRows, ...blankRows].map((texts) => texts.map(createTextCell)),
   ];
   return writeExcelFile(sheetData, {
     columns: columns.map(({width = DEFAULT_COLUMN_WIDTH}) => ({width})),

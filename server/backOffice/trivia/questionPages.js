@@ -1,7 +1,8 @@
 import {questionInputSchema} from '@threefold/rules/trivia/questions.js';
 import {Router} from 'express';
+import {isNewDuplicate} from '../duplicates.js';
 import {createPassageLookup} from '../passageLookup.js';
-import {createMatchKey, normalizeLine} from '../text.js';
+import {normalizeLine} from '../text.js';
 import {
   getFormState,
   handleSubmission,
@@ -17,6 +18,7 @@ import {
   renderFragment,
   renderPage,
 } from '../web/rendering.js';
+import {getQuestionKey} from './questionSheet.js';
 
 const FORM_FIELDS = [...Object.keys(questionInputSchema.shape), 'version'];
 const FILTER_FIELDS = ['search', 'category', 'isTrue', 'difficulty', 'status'];
@@ -36,14 +38,6 @@ export function createQuestionPages({trivia, scripture}) {
     return reference ? lookUpPassage(reference) : null;
   }
 
-  async function hasDuplicate(statement, ownId) {
-    const key = createMatchKey(statement);
-    const matches = (await trivia.listQuestions()).filter(
-      (question) => createMatchKey(question.statement) === key,
-    );
-    return matches.length > 0 && !matches.some(({id}) => id === ownId);
-  }
-
   async function parseQuestion(form, id) {
     const passage = await findPassage(form);
     const input = {
@@ -51,10 +45,16 @@ export function createQuestionPages({trivia, scripture}) {
       isTrue: BOOLEANS_BY_TEXT.get(form.isTrue),
       reference: passage?.reference,
     };
+    const isDuplicate = isNewDuplicate({
+      values: form,
+      ownId: id,
+      storedRows: await trivia.listStatements(),
+      getKey: getQuestionKey,
+    });
     return parseFields(questionInputSchema, input, {
       ...(!form.category && {category: 'Choose a category.'}),
       ...(passage?.error && {reference: passage.error}),
-      ...((await hasDuplicate(form.statement, id)) && {
+      ...(isDuplicate && {
         statement: 'Another question, in play or retired, already says this.',
       }),
     });

@@ -85,6 +85,11 @@ const COLUMNS = [
   ID_COLUMN,
 ];
 
+/** Two questions with the same key are duplicates. */
+export function getQuestionKey({statement}) {
+  return createMatchKey(statement);
+}
+
 function convertQuestionToRow(question) {
   return {...question, isRetired: question.retiredAt !== null};
 }
@@ -116,7 +121,7 @@ export function createQuestionSheet({clock}, {trivia, scripture}) {
     columns: COLUMNS,
     defaults: {explanation: '', difficulty: 'medium', isRetired: false},
     keyColumn: STATEMENT_COLUMN,
-    getKey: ({statement}) => createMatchKey(statement),
+    getKey: getQuestionKey,
     createValidator,
     listRows: async () =>
       (await trivia.listQuestions()).map(convertQuestionToRow),

@@ -7,8 +7,9 @@ const HIDDEN_FIELD_PATTERN =
 
 function listTypedTexts(body = {}) {
   return Object.entries(body)
-    .filter(([name, value]) => value && !HIDDEN_FIELD_PATTERN.test(name))
-    .map(([, value]) => value);
+    .filter(([name]) => !HIDDEN_FIELD_PATTERN.test(name))
+    .map(([, value]) => value)
+    .filter((value) => typeof value === 'string' && value !== '');
 }
 
 /** Shows a failure that no form can, with the typed text for the editor to copy. */

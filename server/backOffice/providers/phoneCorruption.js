@@ -31,7 +31,7 @@ function findMissingPrefix(digits, country) {
  * Returns a message if a spreadsheet program may have changed `phone`, which is
  * a string or the value of a number cell. Returns null if it is intact.
  */
-export function describePhoneDamage(phone, country) {
+export function describePhoneCorruption(phone, country) {
   const text = String(phone);
   if (FORMATTED_NUMBER_PATTERN.test(text)) {
     return `The spreadsheet has rewritten this as an amount. ${REMEDY}`;
