@@ -303,11 +303,14 @@ CREATE TABLE "trivia_questions" (
 	"category" text NOT NULL,
 	"statement" text NOT NULL,
 	"is_true" boolean NOT NULL,
+	"is_reversed" boolean DEFAULT false NOT NULL,
+	"reversed_id" uuid,
 	"reference" text NOT NULL,
 	"explanation" text NOT NULL,
 	"difficulty" text NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
-	"retired_at" timestamp with time zone
+	"retired_at" timestamp with time zone,
+	CONSTRAINT "trivia_questions_reversed_id_unique" UNIQUE("reversed_id")
 );
 --> statement-breakpoint
 ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
