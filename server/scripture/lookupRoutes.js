@@ -1,26 +1,19 @@
-import {formatReference, parseReference} from '@threefold/rules/references.js';
+import {parseReference} from '@threefold/rules/references.js';
 import {
   PASSAGE_BATCH_MAX_VERSES,
   passageBatchSchema,
   SEARCH_PAGE_SIZE,
   searchQuerySchema,
-  verseParametersSchema,
 } from '@threefold/rules/scripture/schemas.js';
-import {mapVerse} from '@threefold/rules/scripture/versification.js';
-import {z} from 'zod';
 
-import {createNotFoundError, createValidationError} from '../http/errors.js';
+import {createValidationError} from '../http/errors.js';
 import {createList} from '../http/lists.js';
+import {sendSmallJson} from './jsonResponses.js';
 import {
   requireTranslation,
-  translationIdSchema,
   translationParametersSchema,
 } from './requireTranslation.js';
-import {
-  comparisonSchema,
-  passageListSchema,
-  searchResultsSchema,
-} from './responseSchemas.js';
+import {passageListSchema, searchResultsSchema} from './responseSchemas.js';
 import {searchTranslation} from './search/searchTranslation.js';
 
 function listPassages(translation, references) {
@@ -46,7 +39,12 @@ function listPassages(translation, references) {
 }
 
 export function createLookupRoutes(store) {
-  async function searchVerses({params, query: {q, testament, cursor}}) {
+  async function searchVerses({
+    params,
+    query: {q, testament, cursor},
+    request,
+    response,
+  }) {
     const translation = await requireTranslation(store, params.translation);
     const offset = Number(cursor ?? 0);
     const {items, total, reference} = await searchTranslation(translation, {
@@ -57,40 +55,19 @@ export function createLookupRoutes(store) {
     });
     const nextOffset = offset + items.length;
     const hasMore = nextOffset < total;
-    return {
+    sendSmallJson(request, response, {
       ...createList(items, {
         cursor: hasMore ? String(nextOffset) : null,
         hasMore,
       }),
       total,
       reference,
-    };
+    });
   }
 
   async function readPassages({params, body}) {
     const translation = await requireTranslation(store, params.translation);
     return createList(listPassages(translation, body.references));
-  }
-
-  async function compareVerse({params, query}) {
-    const source = await requireTranslation(store, query.from);
-    const items = (await store.loadAllTranslations()).map((target) => {
-      const location = mapVerse(params, source, target);
-      const {id, name, copyright} = target;
-      return {
-        translation: id,
-        name,
-        copyright,
-        ...location,
-        text: target.findVerse(location)?.text ?? null,
-      };
-    });
-    if (items.every(({text}) => text === null)) {
-      throw createNotFoundError(
-        `${formatReference(params)} isn’t a verse of the Bible.`,
-      );
-    }
-    return createList(items);
   }
 
   return [
@@ -113,16 +90,6 @@ export function createLookupRoutes(store) {
       body: passageBatchSchema,
       response: passageListSchema,
       handler: readPassages,
-    },
-    {
-      method: 'get',
-      path: '/scripture/compare/:book/:chapter/:verse',
-      summary: 'Read a verse in every translation',
-      access: 'member',
-      params: verseParametersSchema,
-      query: z.object({from: translationIdSchema.default('KJV')}),
-      response: comparisonSchema,
-      handler: compareVerse,
     },
   ];
 }

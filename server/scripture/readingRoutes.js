@@ -4,7 +4,7 @@ import {z} from 'zod';
 
 import {createNotFoundError} from '../http/errors.js';
 import {createList} from '../http/lists.js';
-import {sendPrebuiltJson} from './prebuiltResponses.js';
+import {sendPrebuiltJson} from './jsonResponses.js';
 import {
   requireTranslation,
   translationParametersSchema,

@@ -2,9 +2,8 @@ import {z} from 'zod';
 
 import {createNotFoundError} from '../http/errors.js';
 
-export const translationIdSchema = z.string().toUpperCase();
 export const translationParametersSchema = z.object({
-  translation: translationIdSchema,
+  translation: z.string().toUpperCase(),
 });
 
 /** Returns the loaded translation `translationId`, or throws a 404. */

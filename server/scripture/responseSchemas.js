@@ -36,15 +36,6 @@ export const passageListSchema = createListSchema(
   }),
 );
 
-export const comparisonSchema = createListSchema(
-  locationSchema.extend({
-    translation: z.string(),
-    name: z.string(),
-    copyright: z.string(),
-    text: z.string().nullable(),
-  }),
-);
-
 export const searchResultsSchema = createListSchema(
   locationSchema.extend({text: z.string(), matches: rangesSchema}),
 ).extend({total: z.int(), reference: z.string().nullable()});

@@ -6,6 +6,7 @@ import path from 'node:path';
 import {after, before, describe, test} from 'node:test';
 
 import {formatReference} from '@threefold/rules/references.js';
+import {mapVerse} from '@threefold/rules/scripture/versification.js';
 
 import {REVISION_CHECK_INTERVAL_MS} from '../../../server/scripture/translationStore.js';
 import {startTestServer} from '../../support/testServer.js';
@@ -98,9 +99,13 @@ describe('after an import by another process', () => {
     );
   });
 
-  test('Compare maps its split verse to the bundled translations', async () => {
-    const {body} = await member.get('/scripture/compare/3 John/1/15?from=TST');
-    assert.deepEqual(body.items.map(formatReference), [
+  test('movedVerses maps its split verse to the bundled translations', async () => {
+    const {items} = (await member.get('/scripture/translations')).body;
+    const source = items.find(({id}) => id === 'TST');
+    const locations = items.map((target) =>
+      mapVerse({book: '3 John', chapter: 1, verse: 15}, source, target),
+    );
+    assert.deepEqual(locations.map(formatReference), [
       '3 John 1:14',
       '3 John 1:14',
       '3 John 1:15',

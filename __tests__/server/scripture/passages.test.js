@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
 
 import {formatReference, parseReference} from '@threefold/rules/references.js';
+import {mapVerse} from '@threefold/rules/scripture/versification.js';
 
 import {startTestServer} from '../../support/testServer.js';
 
@@ -45,32 +46,26 @@ for (const [description, references, expectedMessage] of [
   });
 }
 
-for (const [path, expectedReferences] of [
-  ['John/3/16', ['John 3:16', 'John 3:16']],
-  ['Romans/16/25?from=KJV', ['Romans 16:25', 'Romans 14:24']],
-  ['Romans/14/26?from=WEB', ['Romans 16:27', 'Romans 14:26']],
-  ['Matthew/23/13?from=WEB', ['Matthew 23:14', 'Matthew 23:13']],
+for (const [sourceId, reference, expectedReferences] of [
+  ['KJV', 'John 3:16', ['John 3:16', 'John 3:16']],
+  ['KJV', 'Romans 16:25', ['Romans 16:25', 'Romans 14:24']],
+  ['WEB', 'Romans 14:26', ['Romans 16:27', 'Romans 14:26']],
+  ['WEB', 'Matthew 23:13', ['Matthew 23:14', 'Matthew 23:13']],
 ]) {
-  test(`Compare maps ${path} to ${expectedReferences.join(' and ')}`, async () => {
-    const {body} = await member.get(`/scripture/compare/${path}`);
+  test(`movedVerses maps ${sourceId} ${reference} to ${expectedReferences.join(' and ')}`, async () => {
+    const {items} = (await member.get('/scripture/translations')).body;
+    const source = items.find(({id}) => id === sourceId);
+    const locations = items.map((target) =>
+      mapVerse(parseReference(reference), source, target),
+    );
     assert.deepEqual(
-      body.items.filter(({text}) => text).map(formatReference),
+      locations.map(({book, chapter, verse}) =>
+        formatReference({book, chapter, verse}),
+      ),
       expectedReferences,
     );
   });
 }
-
-test('Compare has null text for an omitted verse', async () => {
-  const {body} = await member.get('/scripture/compare/Acts/8/37');
-  assert.equal(
-    body.items.find(({translation}) => translation === 'WEB').text,
-    null,
-  );
-});
-
-test('Compare is a 404 for a verse that no translation has', async () => {
-  assert.equal((await member.get('/scripture/compare/John/3/99')).status, 404);
-});
 
 test('getPassage returns the verses of a passage', async () => {
   assert.deepEqual(

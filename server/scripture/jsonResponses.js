@@ -1,5 +1,5 @@
 import {promisify} from 'node:util';
-import {gzip} from 'node:zlib';
+import {gzip, gzipSync} from 'node:zlib';
 
 const compress = promisify(gzip);
 
@@ -26,13 +26,11 @@ function getBuffer({translation, cacheKey, createBody}, encoding) {
   return buffers.get(cacheKey);
 }
 
-/**
- * Sends `resource.createBody()` as JSON, serializing and compressing it only
- * once per `resource.translation` and `resource.cacheKey`.
- */
-export async function sendPrebuiltJson(request, response, resource) {
-  const encoding = request.acceptsEncodings('gzip') || 'identity';
-  const buffer = await getBuffer(resource, encoding);
+function selectEncoding(request) {
+  return request.acceptsEncodings('gzip') || 'identity';
+}
+
+function sendBuffer(response, buffer, encoding) {
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
   response.setHeader('Content-Length', buffer.length);
   // Tells the compression middleware that the encoding is already negotiated.
@@ -41,4 +39,27 @@ export async function sendPrebuiltJson(request, response, resource) {
     response.setHeader('Content-Encoding', encoding);
   }
   response.end(buffer);
+}
+
+/**
+ * Sends `resource.createBody()` as JSON, serializing and compressing it only
+ * once per `resource.translation` and `resource.cacheKey`.
+ */
+export async function sendPrebuiltJson(request, response, resource) {
+  const encoding = selectEncoding(request);
+  sendBuffer(response, await getBuffer(resource, encoding), encoding);
+}
+
+/**
+ * Sends a `body` of a few kilobytes. Compressing it synchronously takes less time
+ * than the compression middleware's round trips to the thread pool.
+ */
+export function sendSmallJson(request, response, body) {
+  const encoding = selectEncoding(request);
+  const buffer = Buffer.from(JSON.stringify(body));
+  sendBuffer(
+    response,
+    encoding === 'gzip' ? gzipSync(buffer) : buffer,
+    encoding,
+  );
 }
