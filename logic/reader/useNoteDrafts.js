@@ -7,6 +7,7 @@ import {getDraftKey, useDraft} from '../app/useDraft.js';
 
 const DRAFT_NAME_PREFIX = 'note/';
 
+/** A draft is `{text, originalText}`: what was typed, and the note it began from. */
 export function useNoteDraft(location) {
   return useDraft(DRAFT_NAME_PREFIX + formatReference(location));
 }

@@ -13,6 +13,7 @@ import {LoadingState} from '../../components/states/LoadingState.js';
 import {getText} from '../../logic/localization/index.js';
 import {useChapter} from '../../logic/reader/useChapter.js';
 import {useCurrentTranslation} from '../../logic/reader/useCurrentTranslation.js';
+import {ConflictNotice} from './ConflictNotice.js';
 import {useNoteEditor} from './useNoteEditor.js';
 
 function VerseCard({translationId, location}) {
@@ -49,6 +50,12 @@ export function NoteEditor({route}) {
         />
       }
       testID="noteEditor">
+      {editor.conflictingText !== null && (
+        <ConflictNotice
+          text={editor.conflictingText}
+          onKeepBoth={editor.keepBothTexts}
+        />
+      )}
       {editor.isLoaded ? (
         <TextField
           multiline
@@ -78,7 +85,7 @@ export function NoteEditor({route}) {
           testID="noteEditor.discard"
         />
       )}
-      {editor.hasNote && !editor.hasDraft && !editor.isSaving && (
+      {editor.canDelete && !editor.isSaving && (
         <Button
           variant="dangerText"
           icon="delete-outline"

@@ -7,6 +7,7 @@ import {
   useAnnotation,
   useAnnotationActions,
 } from '../../logic/reader/useAnnotations.js';
+import {useAnnotationPull} from '../../logic/reader/useAnnotationSync.js';
 import {useNoteDraft} from '../../logic/reader/useNoteDrafts.js';
 
 export function useNoteEditor(location) {
@@ -16,7 +17,13 @@ export function useNoteEditor(location) {
   const {draft, isLoaded, setDraft, clearDraft} = useNoteDraft(location);
   const [errorMessage, setErrorMessage] = useState(null);
   const savedText = note?.text ?? '';
-  const text = draft ?? savedText;
+  const text = draft?.text ?? savedText;
+  const originalText = draft?.originalText ?? savedText;
+  const hasConflict =
+    note !== null && savedText !== originalText && savedText !== text;
+
+  // Another phone can have changed this note since the last pull.
+  useAnnotationPull();
 
   // The draft is cleared only after `storeChange` has put the change on disk.
   const completion = useMutation({
@@ -36,9 +43,16 @@ export function useNoteEditor(location) {
     isSaving: completion.isPending || completion.isSuccess,
     hasNote: note !== null,
     hasDraft: draft !== null,
+    canDelete: note !== null && (draft === null || text.trim() === ''),
+    /** The saved note, if it changed after the draft began; otherwise null. */
+    conflictingText: hasConflict ? savedText : null,
+    keepBothTexts: () =>
+      setDraft({text: `${savedText}\n\n${text}`, originalText: savedText}),
     changeText(nextText) {
       setErrorMessage(null);
-      return nextText === savedText ? clearDraft() : setDraft(nextText);
+      return nextText === savedText
+        ? clearDraft()
+        : setDraft({text: nextText, originalText});
     },
     saveNote() {
       const {error} = noteTextSchema.safeParse(text);

@@ -94,6 +94,9 @@ export const reader = {
     discard: 'Discard draft',
     discardTitle: 'Discard this draft?',
     discardMessage: 'What you have typed since you last saved will be lost.',
+    conflict:
+      'This note was changed on another device. Saving will replace these words:',
+    keepBoth: 'Keep both',
     unfinished: 'Finish your note on %{reference}',
   },
   search: {
