@@ -76,12 +76,12 @@ test('scrolling loads the next page of results', async ({
   }).toPass({intervals: [200]});
 });
 
-test('offline, a full reference still opens a cached chapter', async ({
+test('offline, an abbreviated reference still opens a cached chapter', async ({
   phone,
 }) => {
   const {page} = phone;
   await phone.setOffline(true);
-  await searchFor(page, 'genesis 1:3');
+  await searchFor(page, 'gen 1 3');
 
   await page.getByTestId('search.open').click();
 

@@ -1,4 +1,8 @@
 import {BOOKS, TESTAMENTS} from '@threefold/rules/books.js';
+import {
+  findAbbreviatedBook,
+  normalizeBookName,
+} from '@threefold/rules/scripture/bookAbbreviations.js';
 import {useState} from 'react';
 import {getText} from '../../logic/localization/index.js';
 import {SearchField} from '../inputs/SearchField.js';
@@ -8,14 +12,14 @@ import {TileGrid} from './TileGrid.js';
 
 const MIN_TILE_WIDTH = 140;
 
-function normalizeName(text) {
-  return text.toLowerCase().replace(/[\s.]/g, '');
-}
-
 function filterBooks(query) {
-  // "John 3" and "John 3:16" both find John.
-  const name = normalizeName(query).replace(/([a-z])[\d:]+$/, '$1');
-  return BOOKS.filter((book) => normalizeName(book.name).includes(name));
+  // "John 3" and "jn 3:16" both find John.
+  const name = normalizeBookName(query).replace(/([a-z])[\d:]+$/, '$1');
+  const abbreviatedBook = findAbbreviatedBook(name);
+  return BOOKS.filter(
+    (book) =>
+      book === abbreviatedBook || normalizeBookName(book.name).includes(name),
+  );
 }
 
 export function BookList({currentBook, onSelect}) {

@@ -1,5 +1,7 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
-import {formatReference, parseReference} from '@threefold/rules/references.js';
+import {formatReference} from '@threefold/rules/references.js';
+import {findAbbreviatedBook} from '@threefold/rules/scripture/bookAbbreviations.js';
+import {parseLooseReference} from '@threefold/rules/scripture/looseReference.js';
 import {searchQuerySchema} from '@threefold/rules/scripture/schemas.js';
 import {createSearchQuery} from '../../data/reader/scriptureQueries.js';
 import {useAccount} from '../app/session.js';
@@ -7,7 +9,12 @@ import {useDebouncedValue} from '../app/useDebouncedValue.js';
 
 const TYPING_DELAY_MS = 200;
 
-/** `reference` is set if `text` names a passage; a canonical one also offline. */
+function findReferenceOffline(text) {
+  const passage = parseLooseReference(text, findAbbreviatedBook);
+  return passage && formatReference(passage);
+}
+
+/** `reference` is set if `text` names a passage, also offline. */
 export function useVerseSearch({translation, text, testament}) {
   const account = useAccount();
   const searchedText = useDebouncedValue(text.trim(), TYPING_DELAY_MS);
@@ -19,7 +26,6 @@ export function useVerseSearch({translation, text, testament}) {
     enabled: isValid,
   });
   const pages = query.data?.pages ?? [];
-  const typedPassage = parseReference(searchedText);
 
   return {
     query,
@@ -29,7 +35,9 @@ export function useVerseSearch({translation, text, testament}) {
     verses: pages.flatMap((page) => page.items),
     total: pages[0]?.total ?? 0,
     reference:
-      pages[0]?.reference ?? (typedPassage && formatReference(typedPassage)),
+      pages.length > 0
+        ? pages[0].reference
+        : findReferenceOffline(searchedText),
     loadNextPage() {
       if (query.hasNextPage && !query.isFetching) {
         query.fetchNextPage();

@@ -3,6 +3,7 @@ import {test} from 'node:test';
 
 import {BOOKS} from '@threefold/rules/books.js';
 import {formatReference} from '@threefold/rules/references.js';
+import {findAbbreviatedBook} from '@threefold/rules/scripture/bookAbbreviations.js';
 
 import {parseTypedReference} from '../../../server/scripture/typedReference.js';
 
@@ -45,4 +46,18 @@ test('every canonical book name resolves to itself', () => {
   for (const {name} of BOOKS) {
     assert.equal(parseTypedReference(`${name} 1:1`).book, name);
   }
+});
+
+test('phone and server never read the start of a name as different books', () => {
+  const prefixes = BOOKS.flatMap(({name}) =>
+    [...name].map((_, index) => name.slice(0, index + 1)),
+  );
+
+  const conflicts = prefixes.filter((prefix) => {
+    const phoneBook = findAbbreviatedBook(prefix)?.name;
+    const serverBook = parseTypedReference(`${prefix} 1:1`)?.book;
+    return phoneBook && serverBook && phoneBook !== serverBook;
+  });
+
+  assert.deepEqual(conflicts, []);
 });
