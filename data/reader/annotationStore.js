@@ -1,16 +1,20 @@
-import {
-  createEditTimestamp,
-  isWinningEdit,
-} from '@threefold/rules/annotations/lastWriteWins.js';
+import {createEditTimestamp} from '@threefold/rules/annotations/lastWriteWins.js';
 import {ANNOTATION_KINDS} from '@threefold/rules/annotations/schemas.js';
 import {createObservable} from '../observable.js';
 import {createTaskQueue} from '../taskQueue.js';
 import {loadAnnotationCache} from './annotationCache.js';
+import {
+  createAnnotationSnapshot,
+  getAnnotationPath,
+} from './annotationSnapshot.js';
 
 const OUTBOX_KIND = 'annotation';
 
-function getAnnotationPath(kind, {book, chapter, verse}) {
-  return `/${kind}s/${book}/${chapter}/${verse}`;
+function areSameEdits(first, second) {
+  return (
+    first.length === second.length &&
+    first.every((edit, index) => edit === second[index])
+  );
 }
 
 function createRequest(edit) {
@@ -38,46 +42,28 @@ export async function loadAnnotationStore({
   const enqueuingEdits = new Set();
   const runPull = createTaskQueue();
 
-  function createSnapshot() {
+  function listUnsentEdits() {
     const queuedEdits = outbox.entries
       .getValue()
       .filter((entry) => entry.kind === OUTBOX_KIND && !entry.rejection)
       .map((entry) => entry.data);
-    const winningEdits = new Map(
-      [...queuedEdits, ...enqueuingEdits]
-        .filter((edit) =>
-          isWinningEdit(edit, serverState.findVersion(edit.kind, edit)),
-        )
-        .map((edit) => [getAnnotationPath(edit.kind, edit), edit]),
-    );
-    const findVersion = (kind, location) =>
-      winningEdits.get(getAnnotationPath(kind, location)) ??
-      serverState.findVersion(kind, location);
-
-    return {
-      findVersion,
-      findAnnotation(kind, location) {
-        const version = findVersion(kind, location);
-        return version?.isDeleted ? null : version;
-      },
-      listAnnotations: () =>
-        serverState
-          .listVersions()
-          .filter(
-            (version) =>
-              !winningEdits.has(getAnnotationPath(version.kind, version)),
-          )
-          .concat([...winningEdits.values()])
-          .filter((version) => !version.isDeleted),
-    };
+    return [...new Set([...queuedEdits, ...enqueuingEdits])];
   }
 
+  const createSnapshot = () =>
+    createAnnotationSnapshot(serverState, listUnsentEdits());
   const snapshot = createObservable(createSnapshot());
-  const publishSnapshot = () => snapshot.setValue(createSnapshot());
+
+  // Every verse on screen checks each snapshot, so an equal one is skipped.
+  function publishUnsentEdits() {
+    if (!areSameEdits(listUnsentEdits(), snapshot.getValue().unsentEdits)) {
+      snapshot.setValue(createSnapshot());
+    }
+  }
 
   async function storeServerRows(kind, serverRows, cursor) {
     serverState.mergeServerRows(kind, serverRows, cursor);
-    publishSnapshot();
+    snapshot.setValue(createSnapshot());
     await serverState.saveChanges();
   }
 
@@ -111,7 +97,7 @@ export async function loadAnnotationStore({
     };
     const request = createRequest(edit);
     enqueuingEdits.add(edit);
-    publishSnapshot();
+    publishUnsentEdits();
     try {
       await outbox.enqueue({
         kind: OUTBOX_KIND,
@@ -124,11 +110,11 @@ export async function loadAnnotationStore({
       return edit;
     } finally {
       enqueuingEdits.delete(edit);
-      publishSnapshot();
+      publishUnsentEdits();
     }
   }
 
-  outbox.entries.subscribe(publishSnapshot);
+  outbox.entries.subscribe(publishUnsentEdits);
   // A DELETE has no response body, so its outcome comes from a pull.
   outbox.addDeliveryListener(OUTBOX_KIND, (serverRow, {data: edit}) =>
     edit.isDeleted

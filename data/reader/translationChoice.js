@@ -12,10 +12,10 @@ export function enqueueTranslationChoice(outbox, translation, title) {
 }
 
 /** Returns the id of the translation that is waiting to be sent, or null. */
-export function getPendingTranslationId(outbox) {
-  const pendingEntry = outbox.entries
-    .getValue()
-    .find((entry) => entry.kind === OUTBOX_KIND && !entry.rejection);
+export function getPendingTranslationId(outboxEntries) {
+  const pendingEntry = outboxEntries.find(
+    (entry) => entry.kind === OUTBOX_KIND && !entry.rejection,
+  );
   return pendingEntry?.request.body.translation ?? null;
 }
 

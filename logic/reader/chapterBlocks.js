@@ -1,17 +1,19 @@
+import {SPACING} from '../../styles/metrics.js';
 import {splitIntoRuns} from './textRuns.js';
 
 // A block is a paragraph, a line of poetry or a verse on its own line:
-// `{style, indent, isStanzaStart, headings, segments, characterCount}`.
+// `{style, indent, marginTop, headings, segments, characterCount}`.
 // A segment is the part of one verse that lies in one block.
 
 // The width of a verse number and its spaces, in characters of body text.
 const VERSE_NUMBER_CHARACTER_COUNT = 3;
+const MARGIN_BY_STYLE = {paragraph: SPACING.md, verse: SPACING.sm, line: 3};
 
 function createBlock({style, indent = 0, stanza = false, headings = []}) {
   return {
     style,
     indent,
-    isStanzaStart: stanza,
+    marginTop: stanza ? SPACING.lg : MARGIN_BY_STYLE[style],
     headings,
     segments: [],
     characterCount: 0,
@@ -65,6 +67,7 @@ export function buildChapterBlocks({book, chapter, verses}, numbering) {
       blocks.push(block);
     });
   }
+  blocks[0].marginTop = SPACING.lg;
   return blocks;
 }
 

@@ -3,7 +3,6 @@ import {useEffect} from 'react';
 import {addTranslationDeliveryListener} from '../../data/reader/translationChoice.js';
 import {useDataLayer} from '../app/dataLayerContext.js';
 import {useAccount} from '../app/session.js';
-import {useReadingPosition} from './useReadingPosition.js';
 import {useTranslations} from './useTranslations.js';
 
 /** A query that pulls other devices' changes on mount, resume and reconnect. */
@@ -27,7 +26,6 @@ export function useAnnotationSync() {
 
   useAnnotationPull();
   useTranslations();
-  useReadingPosition();
   useEffect(
     () => addTranslationDeliveryListener(outbox, session.updateUser),
     [outbox, session],

@@ -1,24 +1,28 @@
 import {formatReference} from '@threefold/rules/references.js';
-import {useMemo, useSyncExternalStore} from 'react';
+import {useMemo} from 'react';
 import {useAccount} from '../app/session.js';
 import {useToast} from '../app/toasts.js';
-import {useObservable} from '../app/useObservable.js';
+import {useObservable, useObservableSelector} from '../app/useObservable.js';
 import {getText} from '../localization/index.js';
 
-/** The annotation of `kind` at `location`, or null. Ignores all other changes. */
-export function useAnnotation(kind, location) {
-  const {snapshot} = useAccount().annotations;
-  return useSyncExternalStore(snapshot.subscribe, () =>
-    snapshot.getValue().findAnnotation(kind, location),
+/** The `{highlight, note, bookmark}` at `location`. Each can be null. */
+export function useVerseAnnotations(location) {
+  return useObservableSelector(
+    useAccount().annotations.snapshot,
+    ({findAnnotation}) => ({
+      highlight: findAnnotation('highlight', location),
+      note: findAnnotation('note', location),
+      bookmark: findAnnotation('bookmark', location),
+    }),
   );
 }
 
-export function useVerseAnnotations(location) {
-  return {
-    highlight: useAnnotation('highlight', location),
-    note: useAnnotation('note', location),
-    bookmark: useAnnotation('bookmark', location),
-  };
+/** The annotation of `kind` at `location`, or null. */
+export function useAnnotation(kind, location) {
+  return useObservableSelector(
+    useAccount().annotations.snapshot,
+    ({findAnnotation}) => findAnnotation(kind, location),
+  );
 }
 
 export function useAnnotationList() {

@@ -1,9 +1,10 @@
-import {useMemo, useSyncExternalStore} from 'react';
+import {useMemo} from 'react';
 import {
   enqueueTranslationChoice,
   getPendingTranslationId,
 } from '../../data/reader/translationChoice.js';
 import {useAccount, useUser} from '../app/session.js';
+import {useObservableSelector} from '../app/useObservable.js';
 import {getText} from '../localization/index.js';
 import {useTranslations} from './useTranslations.js';
 import {createVerseNumbering} from './verseNumbering.js';
@@ -12,8 +13,9 @@ import {createVerseNumbering} from './verseNumbering.js';
 export function useCurrentTranslation() {
   const {outbox} = useAccount();
   const user = useUser();
-  const pendingId = useSyncExternalStore(outbox.entries.subscribe, () =>
-    getPendingTranslationId(outbox),
+  const pendingId = useObservableSelector(
+    outbox.entries,
+    getPendingTranslationId,
   );
   const translationId = pendingId ?? user.translation;
   const translation = useTranslations().data?.find(

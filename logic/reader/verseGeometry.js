@@ -4,14 +4,13 @@
 // Narrower than any reading font, so that height estimates err on the low side.
 const MIN_CHARACTER_WIDTH_EM = 0.4;
 
-export function isMeasured({height, textHeight}) {
-  return height !== undefined && textHeight !== undefined;
+export function isMeasured({headingHeight, textHeight}) {
+  return headingHeight !== undefined && textHeight !== undefined;
 }
 
 /**
  * Returns `{verseNumber, top, bottom}` for the verses of the leading blocks that
- * have been measured. `measurements[index]` is `{height, textHeight}`: a block's
- * full height, and that of the text at its bottom.
+ * have been measured. `measurements[index]` is `{headingHeight, textHeight}`.
  */
 export function listVerseBounds(blocks, measurements, lineHeight) {
   const bounds = [];
@@ -20,8 +19,8 @@ export function listVerseBounds(blocks, measurements, lineHeight) {
     if (!isMeasured(measurements[index])) {
       break;
     }
-    const {height, textHeight} = measurements[index];
-    const textTop = blockTop + height - textHeight;
+    const {headingHeight, textHeight} = measurements[index];
+    const textTop = blockTop + block.marginTop + headingHeight;
     const lineCount = Math.max(1, Math.round(textHeight / lineHeight));
     // On average, a block's last line is half full.
     const getLineIndex = (offset) =>
@@ -35,7 +34,7 @@ export function listVerseBounds(blocks, measurements, lineHeight) {
       bounds.at(-1).bottom =
         textTop + (getLineIndex(segment.endOffset) + 1) * lineHeight;
     }
-    blockTop += height;
+    blockTop = textTop + textHeight;
   }
   return bounds;
 }
@@ -68,8 +67,8 @@ export function countInitialBlocks(
     );
     if (firstSegment) {
       const characterCount = block.characterCount - firstSegment.startOffset;
-      filledHeight +=
-        Math.ceil(characterCount / charactersPerLine) * lineHeight;
+      const lineCount = Math.ceil(characterCount / charactersPerLine);
+      filledHeight += block.marginTop + lineCount * lineHeight;
     }
     if (filledHeight >= height) {
       return index + 1;

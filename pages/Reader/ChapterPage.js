@@ -1,6 +1,6 @@
 import {formatReference} from '@threefold/rules/references.js';
 import {findVerse} from '@threefold/rules/scripture/verses.js';
-import {useCallback, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Page} from '../../components/layout/Page.js';
 import {NoteDraftBanner} from '../../components/reader/NoteDraftBanner.js';
@@ -47,7 +47,7 @@ function OmittedVerseNotice({record, passage, numbering}) {
 }
 
 /** The screen behind both Reader and Passage, which passes `visitedPassage`. */
-export function ChapterPage({
+export const ChapterPage = memo(function ChapterPage({
   initialLocation,
   visitedPassage,
   onLocationChange,
@@ -138,7 +138,7 @@ export function ChapterPage({
       )}
     </Page>
   );
-}
+});
 
 const styles = StyleSheet.create({
   notice: {...CONTENT_COLUMN, padding: SPACING.sm},

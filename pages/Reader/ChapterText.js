@@ -20,6 +20,8 @@ import {useVerseScroll} from './useVerseScroll.js';
 
 // About how much of the text the verse action sheet covers.
 const ACTION_SHEET_OVERLAP = 230;
+// The least that the page header and the chapter controls take together.
+const MIN_TOOLBARS_HEIGHT = 112;
 
 function ScrollingText({
   record,
@@ -33,7 +35,7 @@ function ScrollingText({
   onVersePress,
   testID,
 }) {
-  const {height} = useWindowDimensions();
+  const height = useWindowDimensions().height - MIN_TOOLBARS_HEIGHT;
   const {isVersePerBlock, fontSize, lineHeight} = typography;
   const blocks = useMemo(
     () =>

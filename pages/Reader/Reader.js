@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 import {Page} from '../../components/layout/Page.js';
 import {LoadingState} from '../../components/states/LoadingState.js';
 import {useToast} from '../../logic/app/toasts.js';
@@ -8,17 +8,30 @@ import {ChapterPage} from './ChapterPage.js';
 
 const FIRST_LOCATION = {book: 'Genesis', chapter: 1, verse: 1};
 
+// Only the first `position` is used, so saving one does not render the page.
+function PositionedChapterPage({position, savePosition}) {
+  const [initialLocation] = useState(position);
+  const {showError} = useToast();
+  const handleLocationChange = useCallback(
+    (location) => savePosition(location).catch(showError),
+    [savePosition, showError],
+  );
+
+  return (
+    <ChapterPage
+      initialLocation={initialLocation}
+      onLocationChange={handleLocationChange}
+      testID="reader"
+    />
+  );
+}
+
 /**
  * The Read tab, which keeps the reading position. The optional route parameters
  * `{location, requestId}` move that position.
  */
 export function Reader({route}) {
   const {position, isLoaded, savePosition} = useReadingPosition();
-  const {showError} = useToast();
-  const handleLocationChange = useCallback(
-    (location) => savePosition(location).catch(showError),
-    [savePosition, showError],
-  );
 
   if (!isLoaded) {
     return (
@@ -33,11 +46,10 @@ export function Reader({route}) {
   }
 
   return (
-    <ChapterPage
+    <PositionedChapterPage
       key={route.params?.requestId}
-      initialLocation={route.params?.location ?? position ?? FIRST_LOCATION}
-      onLocationChange={handleLocationChange}
-      testID="reader"
+      position={route.params?.location ?? position ?? FIRST_LOCATION}
+      savePosition={savePosition}
     />
   );
 }

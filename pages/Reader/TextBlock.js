@@ -20,7 +20,7 @@ export const TextBlock = memo(function TextBlock({
 }) {
   const {fontSize, isVersePerBlock, lastVerseNumber, onMeasure} =
     useContext(ChapterContext);
-  const {style, indent, headings, segments} = block;
+  const {style, indent, marginTop, headings, segments} = block;
   // In poetry, numbers hang in a gutter so that the lines align.
   const hasGutter = style === 'line';
   const gutterWidth = hasGutter
@@ -50,15 +50,24 @@ export const TextBlock = memo(function TextBlock({
     </ReadingText>
   );
 
+  const hasHeadings = headings.length > 0;
+
   return (
-    <View
-      style={block.isStanzaStart || index === 0 ? styles.stanza : styles[style]}
-      onLayout={(event) => onMeasure(index, 'height', event)}>
-      {headings.map((heading) => (
-        <BlockHeading key={heading.text} heading={heading} />
-      ))}
+    <>
+      {hasHeadings && (
+        <View
+          style={{marginTop}}
+          onLayout={(event) => onMeasure(index, 'headingHeight', event)}>
+          {headings.map((heading) => (
+            <BlockHeading key={heading.text} heading={heading} />
+          ))}
+        </View>
+      )}
       <View
-        style={{paddingLeft: gutterWidth + indent * INDENT_WIDTH}}
+        style={[
+          !hasHeadings && {marginTop},
+          {paddingLeft: gutterWidth + indent * INDENT_WIDTH},
+        ]}
         onLayout={(event) => onMeasure(index, 'textHeight', event)}>
         {isNumberInGutter(segments[0]) && (
           <ReadingText style={styles.gutterNumber}>
@@ -71,14 +80,10 @@ export const TextBlock = memo(function TextBlock({
           text
         )}
       </View>
-    </View>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  paragraph: {paddingTop: SPACING.md},
-  verse: {paddingTop: SPACING.sm},
-  line: {paddingTop: 3},
-  stanza: {paddingTop: SPACING.lg},
   gutterNumber: {left: 0, position: 'absolute'},
 });

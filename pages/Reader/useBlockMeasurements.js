@@ -5,9 +5,13 @@ import {
   listVerseBounds,
 } from '../../logic/reader/verseGeometry.js';
 
+function createMeasurement({headings}) {
+  return headings.length > 0 ? {} : {headingHeight: 0};
+}
+
 /** Collects the heights of `blocks`, without a render for each one. */
 export function useBlockMeasurements({blocks, lineHeight, initialVerse}) {
-  const measurementsRef = useRef(blocks.map(() => ({})));
+  const measurementsRef = useRef(blocks.map(createMeasurement));
   const initialIndex = blocks.findIndex((block) =>
     containsVerseNumber(block, initialVerse),
   );
