@@ -65,7 +65,7 @@ test('the streak becomes 0 after a missed day, even offline', async ({
   await phone.moveToForeground();
 
   await expect(phone.page.getByTestId('playHome.streak')).toHaveText(
-    '0-day streak',
+    'Start a streak',
   );
 });
 

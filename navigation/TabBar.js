@@ -1,12 +1,13 @@
 import {View} from 'react-native';
 import {Touchable} from '../components/buttons/Touchable.js';
+import {CountBadge} from '../components/graphics/CountBadge.js';
 import {Icon} from '../components/graphics/Icon.js';
 import {AppText} from '../components/text/AppText.js';
 import {useIncomingRequestCount} from '../logic/circle/useIncomingRequestCount.js';
 import {getText} from '../logic/localization/index.js';
 import {CONTENT_COLUMN, PILL_RADIUS, SPACING} from '../styles/metrics.js';
 import {createThemedStyles} from '../styles/theme.js';
-import {FONTS} from '../styles/typography.js';
+import {FONTS, MAX_PINNED_FONT_SCALE} from '../styles/typography.js';
 import {TABS} from './tabs.js';
 
 function TabButton({tab, isSelected, badgeCount, onPress}) {
@@ -28,19 +29,17 @@ function TabButton({tab, isSelected, badgeCount, onPress}) {
       testID={`tabs.${tab.id}`}>
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
         <Icon name={tab.icon} color={color} />
-        {badgeCount > 0 && (
-          <View style={styles.badge} testID={`tabs.${tab.id}.badge`}>
-            <AppText variant="small" color="onUrgent" allowFontScaling={false}>
-              {badgeCount}
-            </AppText>
-          </View>
-        )}
+        <CountBadge
+          count={badgeCount}
+          style={styles.badge}
+          testID={`tabs.${tab.id}.badge`}
+        />
       </View>
       <AppText
         variant="small"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         style={!isSelected && styles.unselectedLabel}>
         {label}
       </AppText>
@@ -90,16 +89,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 3,
   },
-  selectedPill: {backgroundColor: colors.card},
+  selectedPill: {backgroundColor: colors.selectedTab},
   unselectedLabel: {fontFamily: FONTS.sans.regular},
-  badge: {
-    alignItems: 'center',
-    backgroundColor: colors.urgent,
-    borderRadius: PILL_RADIUS,
-    minWidth: 18,
-    paddingHorizontal: SPACING.xs,
-    position: 'absolute',
-    right: SPACING.xs,
-    top: -2,
-  },
+  badge: {position: 'absolute', right: 0, top: -4},
 }));

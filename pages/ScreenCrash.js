@@ -1,14 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {Button} from '../components/buttons/Button.js';
+import {HelpButton} from '../components/crisis/HelpButtons.js';
 import {Page} from '../components/layout/Page.js';
 import {EmptyState} from '../components/states/EmptyState.js';
-import {useCrisisPanel} from '../logic/crisis/crisisPanelContext.js';
 import {getText} from '../logic/localization/index.js';
 
 /** The error boundary's fallback for a screen that threw while rendering. */
 export function ScreenCrash({resetErrorBoundary}) {
   const navigation = useNavigation();
-  const {openCrisisPanel} = useCrisisPanel();
 
   return (
     <Page title={getText('common.appName')} leading="none" testID="screenCrash">
@@ -29,13 +28,7 @@ export function ScreenCrash({resetErrorBoundary}) {
           onPress={() => resetErrorBoundary()}
           testID="screenCrash.retry"
         />
-        <Button
-          variant="text"
-          icon="support"
-          label={getText('common.getHelp')}
-          onPress={() => openCrisisPanel()}
-          testID="screenCrash.help"
-        />
+        <HelpButton variant="text" testID="screenCrash.help" />
       </EmptyState>
     </Page>
   );

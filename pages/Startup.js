@@ -3,6 +3,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {BundledHelp} from '../components/crisis/BundledHelp.js';
 import {WovenMark} from '../components/graphics/WovenMark.js';
 import {ErrorState} from '../components/states/ErrorState.js';
+import {AppText} from '../components/text/AppText.js';
 import {getText} from '../logic/localization/index.js';
 import {PAGE_CONTENT} from '../styles/metrics.js';
 import {ThemeContext, THEMES} from '../styles/theme.js';
@@ -19,6 +20,9 @@ export function Startup({services, error, onRetry}) {
         <ScrollView contentContainerStyle={styles.content}>
           {error ? (
             <>
+              <AppText variant="title" aria-level={1}>
+                {getText('common.appName')}
+              </AppText>
               <ErrorState
                 title={getText('common.startup.title')}
                 error={error}

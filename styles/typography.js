@@ -36,5 +36,11 @@ export const TYPE_SCALE = {
   },
 };
 
+// Headings scale less than body text, so that long words still fit a line.
+export const MAX_HEADING_FONT_SCALES = {display: 1.5, title: 1.7};
+
+/** The limit for text that does not scroll, which must leave room for content. */
+export const MAX_PINNED_FONT_SCALE = 1.3;
+
 export const READING_FONT_SIZES = {min: 14, max: 28, step: 2};
 export const LINE_SPACINGS = {compact: 1.4, normal: 1.65, relaxed: 1.95};

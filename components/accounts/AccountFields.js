@@ -2,6 +2,7 @@ import {
   CODE_LENGTH,
   MIN_PASSWORD_LENGTH,
 } from '@threefold/rules/accounts/fields.js';
+import {StyleSheet} from 'react-native';
 import {getText} from '../../logic/localization/index.js';
 import {FormField} from '../inputs/FormField.js';
 
@@ -96,7 +97,10 @@ export function CodeField(fieldProps) {
       label={getText('accounts.fields.code', {length: CODE_LENGTH})}
       inputMode="numeric"
       autoComplete="one-time-code"
+      inputStyle={styles.code}
       {...fieldProps}
     />
   );
 }
+
+const styles = StyleSheet.create({code: {fontSize: 24, letterSpacing: 6}});

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
 import {useAuthRequests} from '../../logic/accounts/requests.js';
 import {useAction} from '../../logic/accounts/useAction.js';
 import {useUser} from '../../logic/app/session.js';
@@ -21,12 +22,18 @@ export function CurrentPasswordField({testID, ...fieldProps}) {
     <Column gap="none">
       <PasswordField testID={testID} {...fieldProps} />
       <Button
+        isCompact
         variant="text"
         label={getText('accounts.passwordReset.request')}
         isBusy={codeRequest.isPending}
         onPress={codeRequest.run}
+        style={styles.reset}
         testID={`${testID}.reset`}
       />
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  reset: {alignSelf: 'flex-end', paddingHorizontal: 0},
+});

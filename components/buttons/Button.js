@@ -25,6 +25,7 @@ export function Button({
   isCompact = false,
   isBusy = false,
   disabled = false,
+  maxFontSizeMultiplier,
   style,
   ...touchableProps
 }) {
@@ -50,6 +51,7 @@ export function Button({
         variant={isCompact ? 'label' : 'strong'}
         color={content}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}>
         {label}
       </AppText>

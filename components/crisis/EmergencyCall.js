@@ -1,4 +1,5 @@
 import {getText} from '../../logic/localization/index.js';
+import {MAX_PINNED_FONT_SCALE} from '../../styles/typography.js';
 import {Button} from '../buttons/Button.js';
 import {Column} from '../layout/Flex.js';
 import {AppText} from '../text/AppText.js';
@@ -15,6 +16,7 @@ export function EmergencyCall({emergencyNumber, dialer}) {
         variant="danger"
         icon="call"
         label={getText('crisis.emergencyCall', {number})}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         onPress={() => dialer.dialNumber(number)}
         testID="emergencyCall"
       />

@@ -9,14 +9,14 @@ import {CallButton} from './CallButton.js';
 import {PanelTile} from './PanelTile.js';
 
 function describeHelpLine({phone, hours, kind, topic}) {
-  return [
-    phone,
-    hours,
+  const tags = [
     topic === 'children' && getText('crisis.tags.children'),
     kind !== 'hotline' && getText(`crisis.tags.${kind}`),
-  ]
+  ];
+  return [[phone, hours], tags]
+    .map((parts) => parts.filter(Boolean).join(' · '))
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 }
 
 function HelpLine({helpLine, dialer}) {

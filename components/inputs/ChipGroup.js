@@ -1,11 +1,17 @@
+import {StyleSheet} from 'react-native';
+import {CORNER_RADIUS, SPACING} from '../../styles/metrics.js';
 import {Chip} from '../buttons/Chip.js';
 import {Column, Row} from '../layout/Flex.js';
 import {AppText} from '../text/AppText.js';
 
-/** A single choice among `options`, each `{value, label, icon?}`. */
+/**
+ * A single choice among `options`, each `{value, label, icon?}`. With
+ * `isSegmented`, a few short options share the full width of one line.
+ */
 export function ChipGroup({
   label,
   isLabelVisible = true,
+  isSegmented = false,
   options,
   value,
   onChange,
@@ -14,7 +20,11 @@ export function ChipGroup({
   return (
     <Column gap="sm">
       {isLabelVisible && <AppText variant="label">{label}</AppText>}
-      <Row isWrapping gap="sm" role="radiogroup" aria-label={label}>
+      <Row
+        isWrapping
+        gap={isSegmented ? 'xs' : 'sm'}
+        role="radiogroup"
+        aria-label={label}>
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -24,6 +34,7 @@ export function ChipGroup({
             label={option.label}
             icon={option.icon}
             onPress={() => onChange(option.value)}
+            style={isSegmented && styles.segment}
             testID={`${testID}.${option.value}`}
           />
         ))}
@@ -31,3 +42,11 @@ export function ChipGroup({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  segment: {
+    borderRadius: CORNER_RADIUS,
+    flexGrow: 1,
+    paddingHorizontal: SPACING.xs,
+  },
+});

@@ -59,6 +59,7 @@ export function TextField({
           styles.frame,
           isFocused && styles.focusedFrame,
           error && styles.invalidFrame,
+          error && isFocused && styles.focusedInvalidFrame,
         ]}>
         {leading}
         <TextInput
@@ -133,6 +134,7 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: `0 0 0 1px ${colors.teal}`,
   },
   invalidFrame: {borderColor: colors.error},
+  focusedInvalidFrame: {boxShadow: `0 0 0 1px ${colors.error}`},
   input: {
     color: colors.text,
     flex: 1,

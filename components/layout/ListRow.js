@@ -5,7 +5,7 @@ import {Icon} from '../graphics/Icon.js';
 import {AppText} from '../text/AppText.js';
 import {Column} from './Flex.js';
 
-/** A row of a `ListGroup`. With `onPress`, `trailing` defaults to a chevron. */
+/** A row of a `ListGroup`. A pressable row ends in a chevron unless it is destructive. */
 export function ListRow({
   title,
   subtitle,
@@ -17,6 +17,7 @@ export function ListRow({
   ...props
 }) {
   const Container = props.onPress ? Touchable : View;
+  const hasChevron = Boolean(props.onPress) && !isDestructive;
 
   return (
     <Container style={[styles.row, style]} {...props}>
@@ -32,8 +33,7 @@ export function ListRow({
           </AppText>
         )}
       </Column>
-      {trailing ??
-        (props.onPress && <Icon name="chevron-right" color="muted" />)}
+      {trailing ?? (hasChevron && <Icon name="chevron-right" color="muted" />)}
     </Container>
   );
 }

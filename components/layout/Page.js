@@ -1,11 +1,11 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useIsFocused} from '@react-navigation/native';
 import {useContext} from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAccount} from '../../logic/app/session.js';
 import {CONTENT_COLUMN, PAGE_CONTENT, SPACING} from '../../styles/metrics.js';
-import {useTheme} from '../../styles/theme.js';
+import {createThemedStyles, useTheme} from '../../styles/theme.js';
 import {AlertBanner} from '../circle/AlertBanner.js';
 import {PageHeader} from './PageHeader.js';
 
@@ -34,6 +34,7 @@ export function Page({
   testID,
   children,
 }) {
+  const styles = useStyles();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -69,18 +70,23 @@ export function Page({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={styles.footerBar}>
+            <View style={styles.footer}>{footer}</View>
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   fill: {flex: 1},
+  footerBar: {borderTopColor: colors.track, borderTopWidth: 1},
   footer: {
     ...CONTENT_COLUMN,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-});
+}));

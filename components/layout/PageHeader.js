@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {getText} from '../../logic/localization/index.js';
 import {SPACING} from '../../styles/metrics.js';
 import {createThemedStyles} from '../../styles/theme.js';
+import {MAX_PINNED_FONT_SCALE} from '../../styles/typography.js';
 import {IconButton} from '../buttons/IconButton.js';
 import {AppText} from '../text/AppText.js';
 
@@ -33,12 +34,17 @@ export function PageHeader({title, titleContent, leading, actions, testID}) {
       <View style={styles.row}>
         {leading !== 'none' && <LeadingButton type={leading} testID={testID} />}
         <View style={styles.title}>
-          {titleContent ?? (
+          {titleContent ? (
+            <View role="heading" aria-level={1}>
+              {titleContent}
+            </View>
+          ) : (
             <AppText
               variant="title"
               aria-level={1}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+              style={styles.titleText}
               testID={`${testID}.title`}>
               {title}
             </AppText>
@@ -59,4 +65,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.xs,
   },
   title: {flex: 1, paddingLeft: SPACING.md},
+  titleText: {lineHeight: 25, paddingVertical: SPACING.xs},
 }));

@@ -14,4 +14,4 @@ export function Section({title, children, testID}) {
   );
 }
 
-const styles = StyleSheet.create({section: {marginTop: SPACING.xs}});
+const styles = StyleSheet.create({section: {marginTop: SPACING.sm}});

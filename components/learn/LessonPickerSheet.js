@@ -11,16 +11,13 @@ import {
 } from '../../logic/learn/plans.js';
 import {describeProgress} from '../../logic/learn/progress.js';
 import {getText} from '../../logic/localization/index.js';
-import {IconButton} from '../buttons/IconButton.js';
 import {IconTile} from '../graphics/IconTile.js';
 import {SearchField} from '../inputs/SearchField.js';
-import {Column, Row} from '../layout/Flex.js';
 import {ListGroup} from '../layout/ListGroup.js';
 import {ListRow} from '../layout/ListRow.js';
 import {Sheet} from '../popups/Sheet.js';
 import {Notice} from '../states/Notice.js';
 import {QueryState} from '../states/QueryState.js';
-import {AppText} from '../text/AppText.js';
 
 const MAX_LISTED_PLANS = 40;
 
@@ -70,40 +67,27 @@ function PlanList({publishedPlans, onSelect}) {
   );
 }
 
-function LessonList({plan, onSelect, onBack}) {
+function LessonList({plan, onSelect}) {
   const contentQuery = usePlanContentQuery(plan);
 
   return (
-    <>
-      <Row gap="xs">
-        <IconButton
-          icon="arrow-back"
-          label={getText('learn.picker.allPlans')}
-          onPress={onBack}
-          testID="lessonPicker.back"
-        />
-        <Column isFlexible>
-          <AppText variant="strong">{plan.title}</AppText>
-        </Column>
-      </Row>
-      <QueryState
-        query={contentQuery}
-        offlineTitle={getText('learn.plan.offline')}>
-        {({lessons}) => (
-          <ListGroup>
-            {lessons.map(({id, title, dayIndex}) => (
-              <ListRow
-                key={id}
-                title={title}
-                subtitle={getText('learn.day', {day: dayIndex})}
-                onPress={() => onSelect({id, title, dimension: plan.dimension})}
-                testID="lessonPicker.lesson"
-              />
-            ))}
-          </ListGroup>
-        )}
-      </QueryState>
-    </>
+    <QueryState
+      query={contentQuery}
+      offlineTitle={getText('learn.plan.offline')}>
+      {({lessons}) => (
+        <ListGroup>
+          {lessons.map(({id, title, dayIndex}) => (
+            <ListRow
+              key={id}
+              title={title}
+              subtitle={getText('learn.day', {day: dayIndex})}
+              onPress={() => onSelect({id, title, dimension: plan.dimension})}
+              testID="lessonPicker.lesson"
+            />
+          ))}
+        </ListGroup>
+      )}
+    </QueryState>
   );
 }
 
@@ -114,15 +98,13 @@ export function LessonPickerSheet({onSelect, onClose}) {
 
   return (
     <Sheet
-      title={getText('learn.picker.title')}
+      title={plan?.title ?? getText('learn.picker.title')}
+      backLabel={getText('learn.picker.allPlans')}
+      onBack={plan ? () => setPlan(null) : undefined}
       onClose={onClose}
       testID="lessonPicker">
       {plan ? (
-        <LessonList
-          plan={plan}
-          onSelect={onSelect}
-          onBack={() => setPlan(null)}
-        />
+        <LessonList plan={plan} onSelect={onSelect} />
       ) : (
         <QueryState query={catalogueQuery}>
           {(plans) => <PlanList publishedPlans={plans} onSelect={setPlan} />}

@@ -41,7 +41,7 @@ export function PlanCard({
             )}
           </Row>
         </Column>
-        <Icon name="chevron-right" />
+        <Icon name="chevron-right" color="muted" />
       </Row>
       {children}
     </Card>

@@ -69,13 +69,15 @@ const useStyles = createThemedStyles((colors) => ({
   centered: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: SPACING.lg,
     paddingVertical: 2 * SPACING.xxl,
   },
   dialog: {
     alignSelf: 'center',
+    borderColor: colors.track,
+    borderWidth: 1,
     gap: SPACING.md,
-    maxWidth: 400,
+    maxWidth: 344,
     padding: SPACING.xl,
     paddingBottom: SPACING.md,
     width: '100%',

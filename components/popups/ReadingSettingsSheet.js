@@ -72,6 +72,7 @@ export function ReadingSettingsSheet({onClose}) {
       />
       {Object.entries(CHOICES_BY_PREFERENCE).map(([name, choices]) => (
         <ChipGroup
+          isSegmented
           key={name}
           label={getText(`common.readingSettings.${name}.label`)}
           options={choices.map((value) => ({

@@ -8,6 +8,7 @@ import {
 import {getText} from '../../logic/localization/index.js';
 import {CONTENT_COLUMN, SPACING} from '../../styles/metrics.js';
 import {createThemedStyles} from '../../styles/theme.js';
+import {MAX_PINNED_FONT_SCALE} from '../../styles/typography.js';
 import {IconButton} from '../buttons/IconButton.js';
 import {AppText} from '../text/AppText.js';
 import {SheetScrollView} from './SheetScrollViews.js';
@@ -49,10 +50,13 @@ export function SheetFrame({
 /**
  * A `SheetFrame` with a title, a close button and scrolling content. A sheet
  * with its own list passes `isScrollable={false}`, and gets a fixed height.
+ * `onBack` adds an arrow, named `backLabel`, for a sheet with several steps.
  */
 export function Sheet({
   title,
   isScrollable = true,
+  backLabel,
+  onBack,
   onClose,
   testID,
   children,
@@ -73,7 +77,18 @@ export function Sheet({
       testID={testID}
       {...frameProps}>
       <View style={styles.header}>
-        <AppText variant="title" style={styles.title}>
+        {onBack && (
+          <IconButton
+            icon="arrow-back"
+            label={backLabel}
+            onPress={() => onBack()}
+            testID={`${testID}.back`}
+          />
+        )}
+        <AppText
+          variant="title"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={styles.title}>
           {title}
         </AppText>
         <IconButton
@@ -101,6 +116,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.page,
     borderTopLeftRadius: SPACING.lg,
     borderTopRightRadius: SPACING.lg,
+    // Marks the top edge in the dark theme, where the backdrop is as dark.
+    boxShadow: `0 -1px 0 ${colors.track}`,
     maxWidth: CONTENT_COLUMN.maxWidth,
   },
   fixedHeight: {height: '90%'},
@@ -113,9 +130,8 @@ const useStyles = createThemedStyles((colors) => ({
   header: {
     alignItems: 'center',
     flexDirection: 'row',
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
   },
-  title: {flex: 1},
+  title: {flex: 1, paddingLeft: SPACING.md},
   content: {gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs},
 }));

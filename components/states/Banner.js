@@ -29,6 +29,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
   },
   errorBar: {backgroundColor: colors.errorFill},
   message: {flex: 1},

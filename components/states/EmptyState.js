@@ -23,7 +23,7 @@ export function EmptyState({
         {title}
       </AppText>
       {Boolean(message) && (
-        <AppText color="muted" align="center">
+        <AppText color="muted" align="center" style={styles.message}>
           {message}
         </AppText>
       )}
@@ -42,6 +42,7 @@ const useStyles = createThemedStyles((colors) => ({
     padding: SPACING.xl,
     width: '100%',
   },
+  message: {marginBottom: SPACING.sm},
   iconCircle: {
     alignSelf: 'center',
     backgroundColor: colors.track,

@@ -28,7 +28,7 @@ export function Notice({message, isError = false, icon, testID, children}) {
         <AppText variant="caption" color={isError ? 'error' : 'text'}>
           {message}
         </AppText>
-        {children}
+        {children && <Row>{children}</Row>}
       </Column>
     </Row>
   );

@@ -1,6 +1,6 @@
 import {Text} from 'react-native';
 import {useTheme} from '../../styles/theme.js';
-import {TYPE_SCALE} from '../../styles/typography.js';
+import {MAX_HEADING_FONT_SCALES, TYPE_SCALE} from '../../styles/typography.js';
 
 const HEADING_VARIANTS = ['display', 'title'];
 
@@ -18,6 +18,7 @@ export function AppText({
   return (
     <Text
       {...(isHeading && {role: 'heading', 'aria-level': 2})}
+      maxFontSizeMultiplier={MAX_HEADING_FONT_SCALES[variant]}
       style={[
         TYPE_SCALE[variant],
         {color: colors[color], textAlign: align},

@@ -53,7 +53,7 @@ export function PhoneNumber({navigation}) {
             isDestructive
             icon="delete-outline"
             title={getText('accounts.phone.remove')}
-            trailing={false}
+
             disabled={removal.isPending}
             onPress={removal.run}
             testID="phoneNumber.remove"

@@ -4,9 +4,9 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {PinPrompt} from '../../components/accounts/PinPrompt.js';
 import {SignOutPopup} from '../../components/accounts/SignOutPopup.js';
 import {Button} from '../../components/buttons/Button.js';
+import {HelpButton} from '../../components/crisis/HelpButtons.js';
 import {WovenMark} from '../../components/graphics/WovenMark.js';
 import {useAppLock} from '../../logic/accounts/appLock.js';
-import {useCrisisPanel} from '../../logic/crisis/crisisPanelContext.js';
 import {getText} from '../../logic/localization/index.js';
 import {PAGE_CONTENT, SPACING} from '../../styles/metrics.js';
 import {createThemedStyles} from '../../styles/theme.js';
@@ -16,7 +16,6 @@ import {useExitOnBack} from './useExitOnBack.js';
 export function LockScreen() {
   const styles = useStyles();
   const {unlockApp} = useAppLock();
-  const {openCrisisPanel} = useCrisisPanel();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   useExitOnBack();
 
@@ -33,12 +32,9 @@ export function LockScreen() {
           testID="appLock.forgot"
         />
       </ScrollView>
-      <Button
+      <HelpButton
         isCompact
         variant="secondary"
-        icon="support"
-        label={getText('common.getHelp')}
-        onPress={() => openCrisisPanel()}
         style={styles.help}
         testID="appLock.help"
       />

@@ -4,9 +4,7 @@ import {Row} from '../../components/layout/Flex.js';
 import {AppText} from '../../components/text/AppText.js';
 import {getText} from '../../logic/localization/index.js';
 import {CONTENT_COLUMN, SPACING} from '../../styles/metrics.js';
-
-// The note is pinned, so it must leave room for messages at large text sizes.
-const MAX_FONT_SCALE = 1.4;
+import {MAX_PINNED_FONT_SCALE} from '../../styles/typography.js';
 
 export function CareNote() {
   return (
@@ -15,7 +13,7 @@ export function CareNote() {
       <AppText
         variant="caption"
         color="muted"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         style={styles.text}>
         <AppText variant="label">{getText('companion.chat.noteTitle')}</AppText>{' '}
         {getText('companion.chat.noteMessage')}

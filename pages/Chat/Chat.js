@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {IconButton} from '../../components/buttons/IconButton.js';
 import {ConsentSheet} from '../../components/companion/ConsentSheet.js';
+import {HelpIconButton} from '../../components/crisis/HelpButtons.js';
 import {Page} from '../../components/layout/Page.js';
 import {ConfirmPopup} from '../../components/popups/ConfirmPopup.js';
 import {getErrorMessage} from '../../logic/app/errorMessages.js';
@@ -33,12 +34,7 @@ export function Chat({route}) {
       banner={<CareNote />}
       actions={
         <>
-          <IconButton
-            icon="support"
-            label={getText('common.getHelp')}
-            onPress={() => openCrisisPanel()}
-            testID="chat.help"
-          />
+          <HelpIconButton testID="chat.help" />
           <IconButton
             icon="more-vert"
             label={getText('companion.chat.menu')}

@@ -2,6 +2,7 @@ import {ScrollView} from 'react-native';
 import {Button} from '../../components/buttons/Button.js';
 import {LoadingState} from '../../components/states/LoadingState.js';
 import {Notice} from '../../components/states/Notice.js';
+import {RetryNotice} from '../../components/states/RetryNotice.js';
 import {getErrorMessage} from '../../logic/app/errorMessages.js';
 import {getText} from '../../logic/localization/index.js';
 import {PAGE_CONTENT} from '../../styles/metrics.js';
@@ -17,19 +18,13 @@ const VISIBLE_POSITION = {minIndexForVisible: 1};
 function HistoryStatus({query}) {
   if (query.error && (!query.data || query.isFetchNextPageError)) {
     return (
-      <Notice
-        icon="cloud-off"
+      <RetryNotice
         message={getText('companion.chat.historyError', {
           reason: getErrorMessage(query.error),
         })}
-        testID="chat.historyError">
-        <Button
-          isCompact
-          variant="secondary"
-          label={getText('common.retry')}
-          onPress={() => query.refetch()}
-        />
-      </Notice>
+        onRetry={query.refetch}
+        testID="chat.historyError"
+      />
     );
   }
   return (

@@ -1,13 +1,12 @@
 import {memo} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {Button} from '../../components/buttons/Button.js';
 import {IconButton} from '../../components/buttons/IconButton.js';
 import {ReferenceChip} from '../../components/buttons/ReferenceChip.js';
+import {HelpButton} from '../../components/crisis/HelpButtons.js';
 import {Icon} from '../../components/graphics/Icon.js';
 import {Card} from '../../components/layout/Card.js';
 import {Column, Row} from '../../components/layout/Flex.js';
 import {AppText} from '../../components/text/AppText.js';
-import {useCrisisPanel} from '../../logic/crisis/crisisPanelContext.js';
 import {getText} from '../../logic/localization/index.js';
 import {SPACING} from '../../styles/metrics.js';
 import {useTheme} from '../../styles/theme.js';
@@ -30,7 +29,6 @@ function UnverifiedNote() {
 }
 
 export const Reply = memo(function ReplyView({reply, onReport}) {
-  const {openCrisisPanel} = useCrisisPanel();
   const {id, role, citations, unverified, isReported} = reply;
 
   return (
@@ -51,11 +49,9 @@ export const Reply = memo(function ReplyView({reply, onReport}) {
         )}
         {unverified && <UnverifiedNote />}
         {role === 'system' && (
-          <Button
+          <HelpButton
             variant="secondary"
-            icon="support"
-            label={getText('common.getHelp')}
-            onPress={() => openCrisisPanel({kind: reply.crisisKind})}
+            crisisKind={reply.crisisKind}
             testID="chat.replyHelp"
           />
         )}

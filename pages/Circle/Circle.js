@@ -2,9 +2,9 @@ import {useState} from 'react';
 import {Button} from '../../components/buttons/Button.js';
 import {IconButton} from '../../components/buttons/IconButton.js';
 import {PersonConfirmPopup} from '../../components/circle/PersonConfirmPopup.js';
+import {HelpIconButton} from '../../components/crisis/HelpButtons.js';
 import {Page} from '../../components/layout/Page.js';
 import {QueryState} from '../../components/states/QueryState.js';
-import {useCrisisPanel} from '../../logic/crisis/crisisPanelContext.js';
 import {getText} from '../../logic/localization/index.js';
 import {AddContactSheet} from './AddContactSheet.js';
 import {CircleList} from './CircleList.js';
@@ -13,7 +13,6 @@ import {useCirclePage} from './useCirclePage.js';
 
 export function Circle() {
   const page = useCirclePage();
-  const {openCrisisPanel} = useCrisisPanel();
   const [requestToBlock, setRequestToBlock] = useState(null);
 
   return (
@@ -29,12 +28,7 @@ export function Circle() {
             onPress={page.refreshCircle}
             testID="circle.refresh"
           />
-          <IconButton
-            icon="support"
-            label={getText('common.getHelp')}
-            onPress={() => openCrisisPanel()}
-            testID="circle.getHelp"
-          />
+          <HelpIconButton testID="circle.getHelp" />
         </>
       }
       banner={<CircleTabs selectedTab={page.tab} onSelect={page.selectTab} />}

@@ -1,10 +1,12 @@
 import {View} from 'react-native';
 import {Touchable} from '../../components/buttons/Touchable.js';
+import {CountBadge} from '../../components/graphics/CountBadge.js';
 import {AppText} from '../../components/text/AppText.js';
 import {useIncomingRequestCount} from '../../logic/circle/useIncomingRequestCount.js';
 import {getText} from '../../logic/localization/index.js';
-import {CONTENT_COLUMN, PILL_RADIUS, SPACING} from '../../styles/metrics.js';
+import {CONTENT_COLUMN, SPACING} from '../../styles/metrics.js';
 import {createThemedStyles} from '../../styles/theme.js';
+import {MAX_PINNED_FONT_SCALE} from '../../styles/typography.js';
 
 const TABS = ['connections', 'incoming', 'sent'];
 
@@ -27,16 +29,10 @@ function CircleTab({tab, badgeCount, isSelected, onPress}) {
       <AppText
         variant="label"
         color={isSelected ? 'teal' : 'muted'}
-        maxFontSizeMultiplier={1.3}>
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
         {label}
       </AppText>
-      {badgeCount > 0 && (
-        <View style={styles.badge}>
-          <AppText variant="small" color="onUrgent" allowFontScaling={false}>
-            {badgeCount}
-          </AppText>
-        </View>
-      )}
+      <CountBadge count={badgeCount} />
     </Touchable>
   );
 }
@@ -75,11 +71,4 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
   },
   selectedTab: {borderBottomColor: colors.teal},
-  badge: {
-    alignItems: 'center',
-    backgroundColor: colors.urgent,
-    borderRadius: PILL_RADIUS,
-    minWidth: 18,
-    paddingHorizontal: SPACING.xs,
-  },
 }));

@@ -1,14 +1,13 @@
 import {FlatList} from 'react-native';
 import {Button} from '../../components/buttons/Button.js';
-import {IconButton} from '../../components/buttons/IconButton.js';
+import {HelpIconButton} from '../../components/crisis/HelpButtons.js';
 import {Page} from '../../components/layout/Page.js';
 import {EmptyState} from '../../components/states/EmptyState.js';
-import {Notice} from '../../components/states/Notice.js';
 import {QueryState} from '../../components/states/QueryState.js';
+import {RetryNotice} from '../../components/states/RetryNotice.js';
 import {getErrorMessage} from '../../logic/app/errorMessages.js';
 import {useNow} from '../../logic/app/useNow.js';
 import {useConversations} from '../../logic/companion/useConversations.js';
-import {useCrisisPanel} from '../../logic/crisis/crisisPanelContext.js';
 import {getText} from '../../logic/localization/index.js';
 import {PAGE_CONTENT} from '../../styles/metrics.js';
 import {ConversationRow} from './ConversationRow.js';
@@ -22,14 +21,10 @@ function ConversationList({query, conversations, onOpen}) {
       contentContainerStyle={PAGE_CONTENT}
       ListHeaderComponent={
         query.error && (
-          <Notice icon="cloud-off" message={getErrorMessage(query.error)}>
-            <Button
-              isCompact
-              variant="secondary"
-              label={getText('common.retry')}
-              onPress={() => query.refetch()}
-            />
-          </Notice>
+          <RetryNotice
+            message={getErrorMessage(query.error)}
+            onRetry={query.refetch}
+          />
         )
       }
       renderItem={({item}) => (
@@ -48,21 +43,13 @@ function ConversationList({query, conversations, onOpen}) {
 
 export function Conversations({navigation}) {
   const {query, conversations} = useConversations();
-  const {openCrisisPanel} = useCrisisPanel();
 
   return (
     <Page
       title={getText('common.tabs.reflect')}
       leading="home"
       isScrollable={conversations.length === 0}
-      actions={
-        <IconButton
-          icon="support"
-          label={getText('common.getHelp')}
-          onPress={() => openCrisisPanel()}
-          testID="conversations.help"
-        />
-      }
+      actions={<HelpIconButton testID="conversations.help" />}
       footer={
         <Button
           icon="add"

@@ -1,8 +1,8 @@
 import {Button} from '../../components/buttons/Button.js';
+import {HelpButton} from '../../components/crisis/HelpButtons.js';
 import {Page} from '../../components/layout/Page.js';
 import {EmptyState} from '../../components/states/EmptyState.js';
 import {getText} from '../../logic/localization/index.js';
-import {GetHelpButton} from './GetHelpButton.js';
 import {Question} from './Question.js';
 import {Recommendations} from './Recommendations.js';
 import {useFindMyPlan} from './useFindMyPlan.js';
@@ -15,7 +15,7 @@ function FinderStep({finder}) {
         title={getText('learn.finder.helpTitle')}
         message={getText('learn.finder.helpMessage')}
         testID="findMyPlan.helpOffer">
-        <GetHelpButton />
+        <HelpButton crisisKind="abuse" testID="findMyPlan.getHelp" />
         <Button
           variant="secondary"
           label={getText('learn.finder.continue')}

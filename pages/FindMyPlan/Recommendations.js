@@ -4,6 +4,7 @@ import {
   recommendPlans,
 } from '@threefold/rules/plans/recommendations.js';
 import {Button} from '../../components/buttons/Button.js';
+import {HelpButton} from '../../components/crisis/HelpButtons.js';
 import {PlanCard} from '../../components/learn/PlanCard.js';
 import {Notice} from '../../components/states/Notice.js';
 import {QueryState} from '../../components/states/QueryState.js';
@@ -14,7 +15,6 @@ import {
 } from '../../logic/learn/enrollments.js';
 import {useCatalogueQuery} from '../../logic/learn/plans.js';
 import {getText} from '../../logic/localization/index.js';
-import {GetHelpButton} from './GetHelpButton.js';
 
 // A reason that is named after a question has a sentence for each answer to it.
 function describeReasons(reasons, answers) {
@@ -47,10 +47,9 @@ export function Recommendations({answers, onReset}) {
         enrollment={findPlanEnrollment(enrollments, plan.id)}
         onPress={() => navigation.navigate('PlanDetail', {planId: plan.id})}
         testID="findMyPlan.plan">
-        <Notice
-          icon="lightbulb-outline"
-          message={describeReasons(reasons, answers)}
-        />
+        <AppText variant="caption" color="teal">
+          {describeReasons(reasons, answers)}
+        </AppText>
       </PlanCard>
     ));
   }
@@ -64,7 +63,11 @@ export function Recommendations({answers, onReset}) {
         <Notice
           icon="health-and-safety"
           message={getText('learn.finder.helpReminder')}>
-          <GetHelpButton isCompact />
+          <HelpButton
+            crisisKind="abuse"
+            testID="findMyPlan.getHelp"
+            isCompact
+          />
         </Notice>
       )}
       <QueryState query={catalogueQuery}>{renderRecommendations}</QueryState>

@@ -1,24 +1,8 @@
-import {Button} from '../../components/buttons/Button.js';
-import {Row} from '../../components/layout/Flex.js';
 import {Notice} from '../../components/states/Notice.js';
+import {RetryNotice} from '../../components/states/RetryNotice.js';
 import {getErrorMessage} from '../../logic/app/errorMessages.js';
 import {getText} from '../../logic/localization/index.js';
 import {useGameDelivery} from '../../logic/play/gameSaving.js';
-
-function RetryButton(buttonProps) {
-  return (
-    <Row>
-      <Button
-        isCompact
-        variant="secondary"
-        icon="refresh"
-        label={getText('common.retry')}
-        testID="gameResults.retry"
-        {...buttonProps}
-      />
-    </Row>
-  );
-}
 
 /** Shows why `game` has not reached the server, or nothing if all is well. */
 export function SaveStatus({game, saving}) {
@@ -28,22 +12,24 @@ export function SaveStatus({game, saving}) {
 
   if (saving.error) {
     return (
-      <Notice
+      <RetryNotice
         isError
         message={getErrorMessage(saving.error)}
-        testID="gameResults.saveStatus">
-        <RetryButton onPress={() => saving.mutate(game)} />
-      </Notice>
+        onRetry={() => saving.mutate(game)}
+        testID="gameResults.saveStatus"
+        retryTestID="gameResults.retry"
+      />
     );
   }
   if (isDelayed) {
     return (
-      <Notice
-        icon="cloud-off"
+      <RetryNotice
         message={getText('play.results.notSent')}
-        testID="gameResults.saveStatus">
-        <RetryButton isBusy={isRetrying} onPress={retryDelivery} />
-      </Notice>
+        isRetrying={isRetrying}
+        onRetry={retryDelivery}
+        testID="gameResults.saveStatus"
+        retryTestID="gameResults.retry"
+      />
     );
   }
   return (

@@ -52,7 +52,11 @@ export function Home({navigation}) {
       }
       banner={<SyncStatus />}
       testID="home">
-      <AppText variant="display" testID="home.greeting">
+      <AppText
+        variant="display"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        testID="home.greeting">
         {getText(`learn.home.${getDayPeriod(nowMs)}`, {name: displayName})}
       </AppText>
       <PlanSteps nowMs={nowMs} />

@@ -27,7 +27,7 @@ export function LinkCard({
             </AppText>
           )}
         </Column>
-        <Icon name="chevron-right" />
+        <Icon name="chevron-right" color="muted" />
       </Row>
     </Card>
   );

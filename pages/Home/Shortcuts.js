@@ -40,7 +40,7 @@ export function Shortcuts() {
         <ShortcutTile
           icon="local-fire-department"
           iconColor="flame"
-          title={getText('learn.home.streak', {count: streakDays})}
+          title={getText('play.streak.days', {count: streakDays})}
           subtitle={getText('learn.home.streakHint')}
           onPress={() => navigation.navigate('PlayTab')}
           testID="home.streak"

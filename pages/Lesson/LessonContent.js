@@ -33,12 +33,6 @@ export function LessonContent({enrollment, lesson, content, nowMs}) {
       <AppText variant="display" testID="lesson.heading">
         {lesson.title}
       </AppText>
-      {previousLesson && (
-        <PracticeFollowUp
-          enrollmentId={enrollment.id}
-          lesson={previousLesson}
-        />
-      )}
       {lesson.passages.map((reference) => (
         <PassageCard
           key={reference}
@@ -49,6 +43,12 @@ export function LessonContent({enrollment, lesson, content, nowMs}) {
       ))}
       <LessonMarkdown markdown={lesson.bodyMarkdown} />
       <Reflection enrollmentId={enrollment.id} lesson={lesson} />
+      {previousLesson && (
+        <PracticeFollowUp
+          enrollmentId={enrollment.id}
+          lesson={previousLesson}
+        />
+      )}
       <PromptCard
         icon="directions-walk"
         title={getText('learn.lesson.practice')}>

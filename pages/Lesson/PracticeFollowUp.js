@@ -18,6 +18,7 @@ export function PracticeFollowUp({enrollmentId, lesson}) {
       testID="lesson.followUp">
       <LessonMarkdown isCaption markdown={lesson.practice} />
       <ChipGroup
+        isSegmented
         label={getText('learn.lesson.followUpQuestion')}
         options={PRACTICE_OUTCOMES.map((value) => ({
           value,

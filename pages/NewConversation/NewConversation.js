@@ -2,11 +2,9 @@ import {TOPIC_TYPES} from '@threefold/rules/companion/schemas.js';
 import {DIMENSIONS} from '@threefold/rules/dimensions.js';
 import {Button} from '../../components/buttons/Button.js';
 import {DIMENSION_ICONS} from '../../components/graphics/DimensionBadge.js';
-import {Icon} from '../../components/graphics/Icon.js';
-import {IconTile} from '../../components/graphics/IconTile.js';
 import {ChipGroup} from '../../components/inputs/ChipGroup.js';
+import {RadioRow} from '../../components/inputs/RadioRow.js';
 import {ListGroup} from '../../components/layout/ListGroup.js';
-import {ListRow} from '../../components/layout/ListRow.js';
 import {Page} from '../../components/layout/Page.js';
 import {Section} from '../../components/layout/Section.js';
 import {LessonPickerSheet} from '../../components/learn/LessonPickerSheet.js';
@@ -19,20 +17,13 @@ function TopicOption({topicType, topic, onPress}) {
   const isSelected = topic.topicType === topicType;
 
   return (
-    <ListRow
-      role="radio"
-      aria-checked={isSelected}
-      leading={<IconTile icon={TOPIC_ICONS[topicType]} />}
+    <RadioRow
+      icon={TOPIC_ICONS[topicType]}
+      isSelected={isSelected}
       title={getText(`companion.topics.${topicType}.title`)}
       subtitle={
         (isSelected && topic.title) ||
         getText(`companion.topics.${topicType}.hint`)
-      }
-      trailing={
-        <Icon
-          name={isSelected ? 'radio-button-checked' : 'radio-button-unchecked'}
-          color={isSelected ? 'teal' : 'muted'}
-        />
       }
       onPress={onPress}
       testID={`newConversation.topic.${topicType}`}
@@ -71,6 +62,7 @@ export function NewConversation() {
       </Section>
       <Section title={getText('companion.start.dimension')}>
         <ChipGroup
+          isSegmented
           label={getText('companion.start.dimension')}
           isLabelVisible={false}
           options={DIMENSIONS.map((value) => ({

@@ -1,7 +1,4 @@
-import {PACES} from '@threefold/rules/plans/enrollmentSchemas.js';
 import {DimensionBadge} from '../../components/graphics/DimensionBadge.js';
-import {ChipGroup} from '../../components/inputs/ChipGroup.js';
-import {Card} from '../../components/layout/Card.js';
 import {Column, Row} from '../../components/layout/Flex.js';
 import {Page} from '../../components/layout/Page.js';
 import {Section} from '../../components/layout/Section.js';
@@ -22,6 +19,7 @@ import {
 import {describeProgress} from '../../logic/learn/progress.js';
 import {getText} from '../../logic/localization/index.js';
 import {DayCard} from './DayCard.js';
+import {PaceCard} from './PaceCard.js';
 import {PlanActions} from './PlanActions.js';
 import {PlanOptions} from './PlanOptions.js';
 import {usePlanDetail} from './usePlanDetail.js';
@@ -30,6 +28,8 @@ function PlanPage({plan, enrollment}) {
   const detail = usePlanDetail(plan, enrollment);
   const contentQuery = usePlanContentQuery(plan);
   const nowMs = useNow();
+  // The pace is a first choice before starting, and a setting afterwards.
+  const paceCard = <PaceCard pace={detail.pace} onChange={detail.changePace} />;
 
   return (
     <Page
@@ -62,21 +62,7 @@ function PlanPage({plan, enrollment}) {
       {plan.status === 'archived' && (
         <Notice message={getText('learn.plan.archived')} />
       )}
-      <Card>
-        <ChipGroup
-          label={getText('learn.plan.pace')}
-          options={PACES.map((value) => ({
-            value,
-            label: getText(`learn.plan.paces.${value}`),
-          }))}
-          value={detail.pace}
-          onChange={detail.changePace}
-          testID="planDetail.pace"
-        />
-        <AppText variant="caption" color="muted">
-          {getText(`learn.plan.paceHints.${detail.pace}`)}
-        </AppText>
-      </Card>
+      {!detail.isCurrent && paceCard}
       <Section title={getText('learn.plan.days')}>
         <QueryState
           query={contentQuery}
@@ -93,6 +79,7 @@ function PlanPage({plan, enrollment}) {
           }
         </QueryState>
       </Section>
+      {detail.isCurrent && paceCard}
       {detail.isCurrent && (
         <PlanOptions
           canPause={enrollment.status === 'active'}

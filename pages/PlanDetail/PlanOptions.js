@@ -32,7 +32,6 @@ export function PlanOptions({canPause, onPause, onLeave}) {
           isDestructive
           icon="logout"
           title={getText('learn.plan.leave')}
-          trailing={false}
           onPress={() => setIsConfirmingLeave(true)}
           testID="planDetail.leave"
         />

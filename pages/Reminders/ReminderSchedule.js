@@ -1,9 +1,10 @@
 import {getReminderTime} from '@threefold/rules/plans/reminders.js';
 import moment from 'moment';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {Icon} from '../../components/graphics/Icon.js';
 import {SwitchRow} from '../../components/inputs/SwitchRow.js';
+import {ActionRow} from '../../components/layout/ActionRow.js';
 import {ListGroup} from '../../components/layout/ListGroup.js';
-import {ListRow} from '../../components/layout/ListRow.js';
 import {Section} from '../../components/layout/Section.js';
 import {Notice} from '../../components/states/Notice.js';
 import {useServices} from '../../logic/app/dataLayerContext.js';
@@ -13,13 +14,13 @@ function TimeRow({time, ...pickerProps}) {
   const {TimePicker} = useServices();
 
   return (
-    <ListRow
-      icon="schedule"
-      title={getText('learn.reminders.time')}
-      trailing={
+    <View style={styles.timeRow}>
+      <ActionRow
+        leading={<Icon name="schedule" color="teal" />}
+        title={getText('learn.reminders.time')}>
         <TimePicker hour={time.hour} minute={time.minute} {...pickerProps} />
-      }
-    />
+      </ActionRow>
+    </View>
   );
 }
 
@@ -82,3 +83,7 @@ export function ReminderSchedule({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  timeRow: {paddingHorizontal: 14, paddingVertical: 10},
+});

@@ -1,7 +1,7 @@
 import {getCountryName} from '@threefold/rules/countries.js';
 import {useState} from 'react';
 import {SignOutPopup} from '../../components/accounts/SignOutPopup.js';
-import {IconTile} from '../../components/graphics/IconTile.js';
+import {Avatar} from '../../components/circle/Avatar.js';
 import {ListGroup} from '../../components/layout/ListGroup.js';
 import {ListRow} from '../../components/layout/ListRow.js';
 import {Page} from '../../components/layout/Page.js';
@@ -26,7 +26,7 @@ export function Settings({navigation}) {
       testID="settings">
       <ListGroup>
         <ListRow
-          leading={<IconTile icon="person" />}
+          leading={<Avatar name={user.displayName} />}
           title={user.displayName}
           subtitle={`@${user.username} · ${getCountryName(user.country)}`}
           onPress={() => navigation.navigate('Profile')}
@@ -62,7 +62,7 @@ export function Settings({navigation}) {
         />
       </ListGroup>
       <AppText variant="caption" color="muted" align="center">
-        {getText('accounts.settings.disclaimer')}
+        {getText('crisis.disclaimer')}
       </AppText>
       {isSignOutOpen && (
         <SignOutPopup onCancel={() => setIsSignOutOpen(false)} />

@@ -40,6 +40,7 @@ export function CodeRequestPage({
       {...pageProps}>
       {isSmsOffered && (
         <ChipGroup
+          isSegmented
           label={getText('accounts.code.channel')}
           options={Object.keys(SCHEMAS_BY_CHANNEL).map((value) => ({
             value,

@@ -1,5 +1,5 @@
 import {signInSchema} from '@threefold/rules/accounts/forms.js';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {
   EmailField,
   PasswordField,
@@ -20,11 +20,16 @@ import {SPACING} from '../../styles/metrics.js';
 import {useIsKeyboardOpen} from './useIsKeyboardOpen.js';
 
 const EXPLAINED_END_REASONS = ['unauthorized', 'account_deleted'];
+// In a shorter window, the mark shrinks to keep the help link in view.
+const MIN_FULL_BRAND_HEIGHT = 700;
+const SMALL_MARK_WIDTH = 96;
 
 function Brand() {
+  const isShortWindow = useWindowDimensions().height < MIN_FULL_BRAND_HEIGHT;
+
   return (
     <Column gap="xs" style={styles.brand}>
-      <WovenMark />
+      <WovenMark width={isShortWindow ? SMALL_MARK_WIDTH : undefined} />
       <AppText
         variant="display"
         aria-level={1}

@@ -147,7 +147,7 @@ export const accounts = {
   },
   settings: {
     title: 'Settings',
-    helpSubtitle: 'Your Circle, help lines and emergency services',
+    helpSubtitle: 'Your Circle and crisis help lines',
     reading: 'Reading and plans',
     translation: 'Translation',
     downloads: 'Offline downloads',
@@ -160,8 +160,6 @@ export const accounts = {
     privacySummary: 'Privacy summary',
     export: 'Export my data',
     exportSubtitle: 'Everything you have saved, as one file',
-    disclaimer:
-      'Threefold is not a substitute for professional care, pastoral counsel or emergency services.',
   },
   signOut: {
     label: 'Sign out',

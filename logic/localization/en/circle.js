@@ -2,7 +2,7 @@ export const circle = {
   title: 'Circle',
   refresh: 'Refresh',
   justNow: 'just now',
-  outdated: 'Showing your Circle as it was last saved. %{reason}',
+  outdated: 'This may be out of date. %{reason}',
   tabs: {connections: 'Connections', incoming: 'Incoming', sent: 'Sent'},
   connections: {
     emptyTitle: 'Who would you call on a hard day?',

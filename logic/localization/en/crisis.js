@@ -28,7 +28,7 @@ export const crisis = {
   callLabel: 'Call %{name}',
   open: 'Open',
   openLabel: 'Open the website of %{name}',
-  emergencyCall: 'Call local emergency services · %{number}',
+  emergencyCall: 'Call local emergency services\u00a0·\u00a0%{number}',
   emergencyFallback: '%{number} works from most mobile phones.',
   dialFailed: 'This device can’t make calls. Dial %{number} from a phone.',
   openFailed: 'This device can’t open the page. Visit %{url} in a browser.',

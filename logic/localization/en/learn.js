@@ -58,11 +58,7 @@ export const learn = {
     startReading: 'Start reading',
     openBible: 'Open the Bible',
     reflectHint: 'Talk it through',
-    streak: {
-      zero: 'Start a streak',
-      one: '1-day streak',
-      other: '%{count}-day streak',
-    },
+
     streakHint: 'Scripture trivia',
     lessonsCompleted: 'Lessons completed',
     dimensionCount: {
@@ -177,8 +173,7 @@ export const learn = {
   reminders: {
     title: 'Reminders',
     enable: 'Remind me',
-    enableHint:
-      'Never on a day you have finished, or while your plans are paused',
+    enableHint: 'Only when a lesson is waiting',
     time: 'Time',
     timeOn: 'Time on %{weekday}',
     timePerWeekday: 'Different time each day',
