@@ -4,9 +4,6 @@ import {ignoreCacheWriteError} from '../store/errors.js';
 const CHAPTER_KEY_PREFIX = 'annotations/chapters/';
 const CURSORS_KEY = 'annotations/cursors';
 
-// SQLite on Android 11 and earlier binds at most 999 keys in one query.
-const READ_BATCH_SIZE = 500;
-
 function getChapterKey({book, chapter}) {
   return `${CHAPTER_KEY_PREFIX}${book}/${chapter}`;
 }
@@ -25,15 +22,10 @@ function isValidRow(row) {
 
 async function readStoredState(cache) {
   const keys = await cache.listKeys(CHAPTER_KEY_PREFIX);
-  const rowsByKey = new Map();
-  for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
-    const rows = await cache.readMany(
-      keys.slice(start, start + READ_BATCH_SIZE),
-    );
-    Object.entries(rows)
-      .filter(([, row]) => isValidRow(row))
-      .forEach(([key, row]) => rowsByKey.set(key, row));
-  }
+  const rows = await cache.readMany(keys);
+  const rowsByKey = new Map(
+    Object.entries(rows).filter(([, row]) => isValidRow(row)),
+  );
   // Without cursors, the next pull restores whatever a corrupt row held.
   if (rowsByKey.size < keys.length) {
     await cache.remove(CURSORS_KEY);

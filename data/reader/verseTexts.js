@@ -19,7 +19,10 @@ export async function readCachedVerseTexts(store, translation, locations) {
   const texts = new Map();
   for (const group of groupByChapter(translation, locations)) {
     const record = await readCachedChapter(store, {...group[0], translation});
-    for (const location of record ? group : []) {
+    if (!record) {
+      continue;
+    }
+    for (const location of group) {
       texts.set(
         formatReference(location),
         findVerse(record, location.verse)?.text ?? null,

@@ -1,5 +1,9 @@
+import {splitIntoBatches} from '../batches.js';
 import {createTaskQueue} from '../taskQueue.js';
 import {StorageWriteError} from './errors.js';
+
+// SQLite on Android 11 and earlier binds at most 999 keys in one query.
+const MAX_KEYS_PER_QUERY = 500;
 
 /**
  * JSON values under one key `prefix`. Operations run in call order.
@@ -9,6 +13,8 @@ import {StorageWriteError} from './errors.js';
 export function createNamespace({storage, prefix, isCache, freeSpace}) {
   const runTask = createTaskQueue();
   const addPrefix = (key) => prefix + key;
+  const createKeyBatches = (keys) =>
+    splitIntoBatches(keys.map(addPrefix), MAX_KEYS_PER_QUERY);
   let isDestroyed = false;
 
   async function findKeys(keyPrefix = '') {
@@ -19,7 +25,10 @@ export function createNamespace({storage, prefix, isCache, freeSpace}) {
   }
 
   async function readRows(keys) {
-    const rows = await storage.getMany(keys.map(addPrefix));
+    const rows = {};
+    for (const batch of createKeyBatches(keys)) {
+      Object.assign(rows, await storage.getMany(batch));
+    }
     const values = {};
     const corruptKeys = [];
     for (const key of keys.filter((candidate) => rows[addPrefix(candidate)])) {
@@ -55,8 +64,10 @@ export function createNamespace({storage, prefix, isCache, freeSpace}) {
     }
   }
 
-  function removeRows(keys) {
-    return storage.removeMany(keys.map(addPrefix));
+  async function removeRows(keys) {
+    for (const batch of createKeyBatches(keys)) {
+      await storage.removeMany(batch);
+    }
   }
 
   function removeAll(keyPrefix) {

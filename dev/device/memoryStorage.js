@@ -1,3 +1,12 @@
+// The limit of SQLite, and so of AsyncStorage, on Android 11 and earlier.
+const MAX_KEY_COUNT = 999;
+
+function checkKeyCount(keys) {
+  if (keys.length > MAX_KEY_COUNT) {
+    throw new Error(`${keys.length} keys exceed the limit of ${MAX_KEY_COUNT}`);
+  }
+}
+
 /** AsyncStorage's interface over a Map. Writes fail past `capacity` characters. */
 export function createMemoryStorage() {
   const rows = new Map();
@@ -15,8 +24,12 @@ export function createMemoryStorage() {
     getSize: () => measureSize(rows),
     getAllKeys: async () => [...rows.keys()],
     getItem: async (key) => rows.get(key) ?? null,
-    getMany: async (keys) =>
-      Object.fromEntries(keys.map((key) => [key, rows.get(key) ?? null])),
+    async getMany(keys) {
+      checkKeyCount(keys);
+      return Object.fromEntries(
+        keys.map((key) => [key, rows.get(key) ?? null]),
+      );
+    },
     setItem: (key, value) => storage.setMany({[key]: value}),
     async setMany(values) {
       const entries = Object.entries(values);
@@ -25,7 +38,10 @@ export function createMemoryStorage() {
       }
       entries.forEach(([key, value]) => rows.set(key, value));
     },
-    removeMany: async (keys) => keys.forEach((key) => rows.delete(key)),
+    async removeMany(keys) {
+      checkKeyCount(keys);
+      keys.forEach((key) => rows.delete(key));
+    },
   };
   return storage;
 }

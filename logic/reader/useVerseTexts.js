@@ -1,6 +1,7 @@
 import {formatReference} from '@threefold/rules/references.js';
 import {PASSAGE_BATCH_MAX_REFERENCES} from '@threefold/rules/scripture/schemas.js';
 import {useEffect, useEffectEvent, useState} from 'react';
+import {splitIntoBatches} from '../../data/batches.js';
 import {
   fetchVerseTexts,
   readCachedVerseTexts,
@@ -43,8 +44,13 @@ export function useVerseTexts(translation, locations) {
     const cachedTexts = await readCachedVerseTexts(store, translation, missing);
     addTexts(cachedTexts);
     const uncached = listMissingLocations(missing, cachedTexts);
-    while (uncached.length > 0 && !signal.aborted) {
-      const batch = uncached.splice(0, PASSAGE_BATCH_MAX_REFERENCES);
+    for (const batch of splitIntoBatches(
+      uncached,
+      PASSAGE_BATCH_MAX_REFERENCES,
+    )) {
+      if (signal.aborted) {
+        return;
+      }
       addTexts(await fetchVerseTexts(api, translation, batch));
     }
   });

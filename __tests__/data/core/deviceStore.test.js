@@ -4,6 +4,10 @@ import {openDeviceStore} from '../../../data/store/deviceStore.js';
 import {migrateStore, VERSION_KEY} from '../../../data/store/migrations.js';
 import {createMemoryStorage} from '../../../dev/device/memoryStorage.js';
 
+const WHOLE_BIBLE_ROWS = Object.fromEntries(
+  Array.from({length: 1189}, (_, index) => [`row/${index}`, 'verse']),
+);
+
 let storage;
 let store;
 
@@ -21,6 +25,22 @@ test('a failed write evicts cached chapters and succeeds', async () => {
 
   assert.deepEqual(await localData.read('outbox/1'), {text: 'A note'});
   assert.deepEqual(await store.chapters.listKeys(), []);
+});
+
+test('a downloaded translation is evicted to save a note', async () => {
+  await store.chapters.writeMany(WHOLE_BIBLE_ROWS);
+  storage.capacity = storage.getSize();
+  const localData = store.openAccountData('user');
+
+  await localData.write('outbox/1', {text: 'A note'});
+
+  assert.deepEqual(await localData.read('outbox/1'), {text: 'A note'});
+});
+
+test('readAll returns more rows than one Android query can', async () => {
+  await store.chapters.writeMany(WHOLE_BIBLE_ROWS);
+
+  assert.deepEqual(await store.chapters.readAll(), WHOLE_BIBLE_ROWS);
 });
 
 test('a write that still fails rejects and keeps unsent rows', async () => {
