@@ -33,6 +33,7 @@ export function useNoteEditor(location) {
     },
     onError: (error) => setErrorMessage(getErrorMessage(error)),
   });
+  const isSaving = completion.isPending || completion.isSuccess;
   const finishEditing = (storeChange) =>
     completion.mutate(storeChange, {onSuccess: () => navigation.goBack()});
 
@@ -40,7 +41,7 @@ export function useNoteEditor(location) {
     text,
     errorMessage,
     isLoaded,
-    isSaving: completion.isPending || completion.isSuccess,
+    isSaving,
     hasNote: note !== null,
     hasDraft: draft !== null,
     canDelete: note !== null && (draft === null || text.trim() === ''),
@@ -49,10 +50,17 @@ export function useNoteEditor(location) {
     keepBothTexts: () =>
       setDraft({text: `${savedText}\n\n${text}`, originalText: savedText}),
     changeText(nextText) {
+      // A keyboard can commit an autocorrection as the field loses focus, which
+      // would leave a new draft behind the saved note.
+      if (isSaving) {
+        return;
+      }
       setErrorMessage(null);
-      return nextText === savedText
-        ? clearDraft()
-        : setDraft({text: nextText, originalText});
+      if (nextText === savedText) {
+        clearDraft();
+      } else {
+        setDraft({text: nextText, originalText});
+      }
     },
     saveNote() {
       const {error} = noteTextSchema.safeParse(text);
