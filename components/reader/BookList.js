@@ -1,4 +1,4 @@
-import {BOOKS, TESTAMENTS} from '@threefold/rules/books.js';
+import {BOOKS, getBookIndex, TESTAMENTS} from '@threefold/rules/books.js';
 import {
   findAbbreviatedBook,
   normalizeBookName,
@@ -11,6 +11,8 @@ import {EmptyState} from '../states/EmptyState.js';
 import {TileGrid} from './TileGrid.js';
 
 const MIN_TILE_WIDTH = 140;
+// These show without scrolling, so they need no shortcut.
+const FIRST_SCREEN_BOOK_COUNT = 8;
 
 function filterBooks(query) {
   // "John 3" and "jn 3:16" both find John.
@@ -25,6 +27,10 @@ function filterBooks(query) {
 export function BookList({currentBook, onSelect}) {
   const [query, setQuery] = useState('');
   const books = filterBooks(query);
+  const hasCurrentBookShortcut =
+    query === '' &&
+    Boolean(currentBook) &&
+    getBookIndex(currentBook) >= FIRST_SCREEN_BOOK_COUNT;
 
   const renderSection = (title, names, testID) =>
     names.length > 0 && (
@@ -47,8 +53,7 @@ export function BookList({currentBook, onSelect}) {
         onChangeText={setQuery}
         testID="picker.search"
       />
-      {currentBook &&
-        query === '' &&
+      {hasCurrentBookShortcut &&
         renderSection(
           getText('reader.picker.currentBook'),
           [currentBook],

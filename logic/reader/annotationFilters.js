@@ -4,13 +4,16 @@ function normalizeText(text) {
   return text.toLowerCase().replace(/[‘’]/g, "'");
 }
 
+// ISO 8601 times in UTC sort as text.
+function compareNewestFirst(first, second) {
+  if (first.updatedAt === second.updatedAt) {
+    return 0;
+  }
+  return first.updatedAt > second.updatedAt ? -1 : 1;
+}
+
 export function sortNewestFirst(annotations) {
-  // ISO 8601 times in UTC sort as text.
-  return [...annotations].sort(
-    (first, second) =>
-      Number(first.updatedAt < second.updatedAt) -
-      Number(first.updatedAt > second.updatedAt),
-  );
+  return [...annotations].sort(compareNewestFirst);
 }
 
 /** A null `kind`, `colour` or `book` matches everything. */

@@ -2,11 +2,10 @@ import {useState} from 'react';
 import {Button} from '../../components/buttons/Button.js';
 import {IconTile} from '../../components/graphics/IconTile.js';
 import {ProgressBar} from '../../components/graphics/ProgressBar.js';
+import {ActionRow} from '../../components/layout/ActionRow.js';
 import {Card} from '../../components/layout/Card.js';
-import {Column, Row} from '../../components/layout/Flex.js';
 import {ConfirmPopup} from '../../components/popups/ConfirmPopup.js';
 import {Notice} from '../../components/states/Notice.js';
-import {AppText} from '../../components/text/AppText.js';
 import {getErrorMessage} from '../../logic/app/errorMessages.js';
 import {getText} from '../../logic/localization/index.js';
 import {useDownload} from '../../logic/reader/useDownload.js';
@@ -48,44 +47,27 @@ export function DownloadCard({translation}) {
   const {icon, statusKey, actions} =
     PRESENTATION_BY_PHASE[getPhase(download, totalCount)];
   const buttonPropsByAction = {
-    download: {icon: 'download', onPress: download.startDownload},
-    resume: {icon: 'download', onPress: download.startDownload},
+    download: {onPress: download.startDownload},
+    resume: {onPress: download.startDownload},
     pause: {
       variant: 'secondary',
-      icon: 'pause',
       onPress: download.pauseDownload,
     },
     remove: {
       variant: 'dangerText',
-      icon: 'delete-outline',
       onPress: () => setIsConfirmingRemoval(true),
     },
   };
 
   return (
     <Card testID={`downloads.${id}`}>
-      <Row>
-        <IconTile icon={icon} />
-        <Column gap="none" isFlexible>
-          <AppText variant="strong" isHeading>
-            {name}
-          </AppText>
-          <AppText
-            variant="caption"
-            color="muted"
-            testID={`downloads.${id}.status`}>
-            {getText(`reader.downloads.${statusKey}`, {bookCount, totalCount})}
-          </AppText>
-        </Column>
-      </Row>
-      {statusKey === 'progress' && (
-        <ProgressBar
-          fraction={bookCount / totalCount}
-          label={getText('reader.downloads.progressLabel', {name})}
-        />
-      )}
-      <Notice isError message={error && getErrorMessage(error)} />
-      <Row isWrapping gap="sm" justify="flex-end">
+      <ActionRow
+        leading={<IconTile icon={icon} />}
+        title={name}
+        subtitle={getText(`reader.downloads.${statusKey}`, {
+          bookCount,
+          totalCount,
+        })}>
         {actions.map((action) => (
           <Button
             key={action}
@@ -95,7 +77,14 @@ export function DownloadCard({translation}) {
             {...buttonPropsByAction[action]}
           />
         ))}
-      </Row>
+      </ActionRow>
+      {statusKey === 'progress' && (
+        <ProgressBar
+          fraction={bookCount / totalCount}
+          label={getText('reader.downloads.progressLabel', {name})}
+        />
+      )}
+      <Notice isError message={error && getErrorMessage(error)} />
       {isConfirmingRemoval && (
         <ConfirmPopup
           isDestructive

@@ -6,12 +6,12 @@ import {Button} from '../../components/buttons/Button.js';
 import {Column, Row} from '../../components/layout/Flex.js';
 import {Page} from '../../components/layout/Page.js';
 import {NoteDraftBanner} from '../../components/reader/NoteDraftBanner.js';
+import {ResultCount} from '../../components/reader/ResultCount.js';
 import {EmptyState} from '../../components/states/EmptyState.js';
 import {LoadingState} from '../../components/states/LoadingState.js';
 import {Notice} from '../../components/states/Notice.js';
 import {QueryState} from '../../components/states/QueryState.js';
 import {SyncStatus} from '../../components/states/SyncStatus.js';
-import {AppText} from '../../components/text/AppText.js';
 import {useToast} from '../../logic/app/toasts.js';
 import {getText} from '../../logic/localization/index.js';
 import {NO_FILTERS} from '../../logic/reader/annotationFilters.js';
@@ -21,8 +21,6 @@ import {NoteFilters} from './NoteFilters.js';
 import {useNotes} from './useNotes.js';
 
 function ListHeader({notes}) {
-  const {matchCount} = notes;
-
   return (
     <Column>
       <NoteFilters
@@ -44,18 +42,11 @@ function ListHeader({notes}) {
           </Row>
         </Notice>
       )}
-      {matchCount > 0 && (
-        <AppText
-          variant="overline"
-          color="muted"
-          aria-live="polite"
-          testID="notes.total">
-          {getText('reader.notes.total', {
-            count: matchCount,
-            total: matchCount.toLocaleString('en'),
-          })}
-        </AppText>
-      )}
+      <ResultCount
+        count={notes.matchCount}
+        textKey="reader.notes.total"
+        testID="notes.total"
+      />
     </Column>
   );
 }

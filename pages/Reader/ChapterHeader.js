@@ -10,12 +10,15 @@ import {useServices} from '../../logic/app/dataLayerContext.js';
 import {getText} from '../../logic/localization/index.js';
 
 const MIN_FULL_TITLE_WIDTH = 360;
+const MAX_FULL_TITLE_BOOK_LENGTH = 12;
 
 /** A long book name is shortened, so that the chapter number always shows. */
 export function ChapterTitle({book, chapter, onOpenSheet, testID}) {
   const {width} = useWindowDimensions();
+  const isCompact =
+    width < MIN_FULL_TITLE_WIDTH || book.length > MAX_FULL_TITLE_BOOK_LENGTH;
   const textProps = {
-    variant: width < MIN_FULL_TITLE_WIDTH ? 'strong' : 'title',
+    variant: isCompact ? 'strong' : 'title',
     isHeading: false,
     maxFontSizeMultiplier: 1.4,
     numberOfLines: 1,

@@ -1,7 +1,6 @@
 import {memo, useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ReadingText} from '../../components/text/ReadingText.js';
-import {SPACING} from '../../styles/metrics.js';
 import {AccessibleVerse} from './AccessibleVerse.js';
 import {BlockHeading} from './BlockHeading.js';
 import {ChapterContext} from './chapterContext.js';
@@ -10,6 +9,7 @@ import {VerseSegment} from './VerseSegment.js';
 
 const INDENT_WIDTH = 18;
 const DIGIT_WIDTH_EM = 0.42;
+const GUTTER_GAP_EM = 0.3;
 
 /** A paragraph, a line of poetry or a single verse, under its headings. */
 export const TextBlock = memo(function TextBlock({
@@ -24,7 +24,8 @@ export const TextBlock = memo(function TextBlock({
   // In poetry, numbers hang in a gutter so that the lines align.
   const hasGutter = style === 'line';
   const gutterWidth = hasGutter
-    ? String(lastVerseNumber).length * DIGIT_WIDTH_EM * fontSize + SPACING.xs
+    ? (String(lastVerseNumber).length * DIGIT_WIDTH_EM + GUTTER_GAP_EM) *
+      fontSize
     : 0;
   const isNumberInGutter = (segment) =>
     hasGutter &&

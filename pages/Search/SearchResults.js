@@ -3,6 +3,7 @@ import {FlatList, Text} from 'react-native';
 import {Button} from '../../components/buttons/Button.js';
 import {Card} from '../../components/layout/Card.js';
 import {Column} from '../../components/layout/Flex.js';
+import {ResultCount} from '../../components/reader/ResultCount.js';
 import {VerseExcerpt} from '../../components/reader/VerseExcerpt.js';
 import {EmptyState} from '../../components/states/EmptyState.js';
 import {ErrorState} from '../../components/states/ErrorState.js';
@@ -63,23 +64,20 @@ function ResultsHeader({search, filter, onOpenPassage}) {
   return (
     <Column>
       {filter}
-      {total > 0 && (
-        <AppText
-          variant="overline"
-          color="muted"
-          aria-live="polite"
-          testID="search.total">
-          {getText('reader.search.total', {
-            count: total,
-            total: total.toLocaleString('en'),
-          })}
-        </AppText>
-      )}
+      <ResultCount
+        count={total}
+        textKey="reader.search.total"
+        testID="search.total"
+      />
     </Column>
   );
 }
 
 function NoResults({search: {query, reference}}) {
+  // A reference opens without the server, so a failed search does not matter.
+  if (reference && query.isError) {
+    return null;
+  }
   return (
     <QueryState
       query={query}
