@@ -1,6 +1,6 @@
 import {Router} from 'express';
 import {parseId} from './web/forms.js';
-import {paginateItems} from './web/pagination.js';
+import {getPagination} from './web/pagination.js';
 import {redirectWithNotice, renderPage} from './web/rendering.js';
 
 const SHOWN_STALE_PROVIDER_COUNT = 8;
@@ -14,6 +14,7 @@ export function createOverviewPages({plans, trivia, providers, companion}) {
     const staleProviders = await providers.listStaleProviders();
     const countPlans = (status) =>
       allPlans.filter((plan) => plan.status === status).length;
+    const page = getPagination(request, await companion.countReportedReplies());
     renderPage(response, 'overview', {
       publishedCount: countPlans('published'),
       draftCount: countPlans('draft'),
@@ -22,7 +23,7 @@ export function createOverviewPages({plans, trivia, providers, companion}) {
       countryCount: new Set(allProviders.map(({country}) => country)).size,
       staleCount: staleProviders.length,
       staleProviders: staleProviders.slice(0, SHOWN_STALE_PROVIDER_COUNT),
-      page: paginateItems(request, await companion.listReportedReplies()),
+      page: {...page, items: await companion.listReportedReplies(page)},
     });
   });
 

@@ -3,7 +3,11 @@ import {createBackgroundTasks} from '../backgroundTasks.js';
 import {createConversationRoutes} from './conversationRoutes.js';
 import {exportMemberData} from './memberData.js';
 import {createMessageRoutes} from './messageRoutes.js';
-import {dismissReport, listReportedReplies} from './reports.js';
+import {
+  countReportedReplies,
+  dismissReport,
+  listReportedReplies,
+} from './reports.js';
 
 /** `dependencies` is `{scripture, plans}`. */
 export function createCompanionFeature(context, dependencies) {
@@ -17,7 +21,8 @@ export function createCompanionFeature(context, dependencies) {
     start: warmUpCrisisDetection,
     stop: backgroundTasks.drain,
     exportMemberData: (userId) => exportMemberData(db, userId),
-    listReportedReplies: () => listReportedReplies(db),
+    countReportedReplies: () => countReportedReplies(db),
+    listReportedReplies: (range) => listReportedReplies(db, range),
     dismissReport: (id) => dismissReport(db, id),
   };
 }

@@ -37,13 +37,19 @@ export function reportReply(
   });
 }
 
+export function countReportedReplies(db) {
+  return db.$count(replyReports);
+}
+
 /** Returns the open reports, newest first, with nothing that leads to a member. */
-export function listReportedReplies(db) {
+export function listReportedReplies(db, {limit, offset} = {}) {
   const {id, text, citations, reason, reportedAt} = replyReports;
   return db
     .select({id, text, citations, reason, reportedAt})
     .from(replyReports)
-    .orderBy(desc(reportedAt));
+    .orderBy(desc(reportedAt), id)
+    .limit(limit)
+    .offset(offset);
 }
 
 export async function dismissReport(db, id) {
