@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import {addContact, openCircle, SHARED_PHONE} from './support/circle.js';
 import {expect, test} from './support/fixtures.js';
 
@@ -131,19 +130,3 @@ test('a device that cannot dial shows the number', async ({
   await panel.getByTestId('emergencyCall').click();
   await expect(panel.getByRole('alert')).toContainText('Dial 911 from a phone');
 });
-
-for (const colorScheme of ['light', 'dark']) {
-  test(`it has no accessibility violations in the ${colorScheme} theme`, async ({
-    server,
-    member,
-    openPhone,
-  }) => {
-    await addContact({server, member}, 'Ruth', SHARED_PHONE);
-    const {page} = await openCircle(openPhone, member, {colorScheme});
-    await openPanel(page);
-    const {violations} = await new AxeBuilder({page})
-      .include('[role="dialog"]')
-      .analyze();
-    expect(violations).toEqual([]);
-  });
-}

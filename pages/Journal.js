@@ -19,7 +19,7 @@ import {
   useJournalEntries,
   useJournalQuery,
 } from '../logic/learn/journal.js';
-import {formatDate} from '../logic/learn/progress.js';
+import {formatDate} from '../logic/localization/dates.js';
 import {getText} from '../logic/localization/index.js';
 import {PAGE_CONTENT} from '../styles/metrics.js';
 

@@ -11,7 +11,7 @@ import {
   useEnrollments,
   useEnrollmentsQuery,
 } from '../logic/learn/enrollments.js';
-import {formatDate} from '../logic/learn/progress.js';
+import {formatDate} from '../logic/localization/dates.js';
 import {getText} from '../logic/localization/index.js';
 import {PAGE_CONTENT} from '../styles/metrics.js';
 

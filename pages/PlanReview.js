@@ -10,7 +10,8 @@ import {SyncStatus} from '../components/states/SyncStatus.js';
 import {AppText} from '../components/text/AppText.js';
 import {useEnrollments} from '../logic/learn/enrollments.js';
 import {useJournalEntries, useJournalQuery} from '../logic/learn/journal.js';
-import {describeProgress, formatDate} from '../logic/learn/progress.js';
+import {describeProgress} from '../logic/learn/progress.js';
+import {formatDate} from '../logic/localization/dates.js';
 import {getText} from '../logic/localization/index.js';
 
 function describeDates({startedAt, completions}) {

@@ -6,10 +6,6 @@ import {
 import moment from 'moment';
 import {getText} from '../localization/index.js';
 
-export function formatDate(time) {
-  return moment(time).format('D MMMM YYYY');
-}
-
 export function describeDay(dayIndex, enrollment) {
   return getText('learn.dayOf', {
     day: dayIndex,

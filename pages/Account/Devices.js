@@ -1,4 +1,3 @@
-import moment from 'moment';
 import {Button} from '../../components/buttons/Button.js';
 import {IconButton} from '../../components/buttons/IconButton.js';
 import {ListGroup} from '../../components/layout/ListGroup.js';
@@ -9,9 +8,8 @@ import {Notice} from '../../components/states/Notice.js';
 import {QueryState} from '../../components/states/QueryState.js';
 import {useAction} from '../../logic/accounts/useAction.js';
 import {useDevices} from '../../logic/accounts/useDevices.js';
+import {formatDate} from '../../logic/localization/dates.js';
 import {getText} from '../../logic/localization/index.js';
-
-const DATE_FORMAT = 'D MMM YYYY';
 
 function getDeviceName(device) {
   return device.deviceName || getText('accounts.devices.unnamed');
@@ -20,10 +18,10 @@ function getDeviceName(device) {
 function DeviceRow({device, trailing}) {
   const lines = [
     getText('accounts.devices.signedIn', {
-      date: moment(device.createdAt).format(DATE_FORMAT),
+      date: formatDate(device.createdAt),
     }),
     getText('accounts.devices.lastUsed', {
-      date: moment(device.lastUsedAt).format(DATE_FORMAT),
+      date: formatDate(device.lastUsedAt),
     }),
   ];
   return (

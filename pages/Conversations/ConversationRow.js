@@ -5,6 +5,7 @@ import {Card} from '../../components/layout/Card.js';
 import {Column, Row} from '../../components/layout/Flex.js';
 import {AppText} from '../../components/text/AppText.js';
 import {TOPIC_ICONS} from '../../logic/companion/topicIcons.js';
+import {DATE_FORMAT} from '../../logic/localization/dates.js';
 import {getText} from '../../logic/localization/index.js';
 
 function formatActivityTime(updatedAt, now) {
@@ -12,7 +13,7 @@ function formatActivityTime(updatedAt, now) {
     sameDay: 'LT',
     lastDay: `[${getText('companion.list.yesterday')}]`,
     lastWeek: 'dddd',
-    sameElse: 'D MMM YYYY',
+    sameElse: DATE_FORMAT,
   });
 }
 

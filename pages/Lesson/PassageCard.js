@@ -1,21 +1,18 @@
 import {Fragment, useState} from 'react';
-import {Text} from 'react-native';
 import {Button} from '../../components/buttons/Button.js';
 import {ReferenceChip} from '../../components/buttons/ReferenceChip.js';
 import {Card} from '../../components/layout/Card.js';
 import {Row} from '../../components/layout/Flex.js';
 import {AppText} from '../../components/text/AppText.js';
 import {ReadingText} from '../../components/text/ReadingText.js';
+import {VerseNumber} from '../../components/text/VerseNumber.js';
 import {getText} from '../../logic/localization/index.js';
-import {createThemedStyles} from '../../styles/theme.js';
-import {TYPE_SCALE} from '../../styles/typography.js';
 
 const MAX_EXPANDED_VERSE_COUNT = 12;
 const COLLAPSED_VERSE_COUNT = 6;
 const NO_BREAK_SPACE = '\u00a0';
 
 export function PassageCard({reference, verses, translation}) {
-  const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(
     verses.length <= MAX_EXPANDED_VERSE_COUNT,
   );
@@ -34,7 +31,10 @@ export function PassageCard({reference, verses, translation}) {
           {visibleVerses.map(({chapter, verse, text}) => (
             <Fragment key={`${chapter}:${verse}`}>
               {verses.length > 1 && (
-                <Text style={styles.verseNumber}>{verse + NO_BREAK_SPACE}</Text>
+                <>
+                  <VerseNumber label={String(verse)} />
+                  {NO_BREAK_SPACE}
+                </>
               )}
               {`${text} `}
             </Fragment>
@@ -59,12 +59,3 @@ export function PassageCard({reference, verses, translation}) {
     </Card>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  // No `lineHeight`: on a phone, a nested one would apply to the whole paragraph.
-  verseNumber: {
-    color: colors.muted,
-    fontFamily: TYPE_SCALE.small.fontFamily,
-    fontSize: TYPE_SCALE.small.fontSize,
-  },
-}));

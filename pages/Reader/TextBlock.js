@@ -1,10 +1,10 @@
 import {memo, useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ReadingText} from '../../components/text/ReadingText.js';
+import {VerseNumber} from '../../components/text/VerseNumber.js';
 import {AccessibleVerse} from './AccessibleVerse.js';
 import {BlockHeading} from './BlockHeading.js';
 import {ChapterContext} from './chapterContext.js';
-import {VerseNumber} from './VerseNumber.js';
 import {VerseSegment} from './VerseSegment.js';
 
 const INDENT_WIDTH = 18;

@@ -2,11 +2,11 @@ import {containsVerse} from '@threefold/rules/references.js';
 import {useContext} from 'react';
 import {Text} from 'react-native';
 import {Icon} from '../../components/graphics/Icon.js';
+import {VerseNumber} from '../../components/text/VerseNumber.js';
 import {useReadingFont} from '../../logic/app/preferences.js';
 import {useVerseAnnotations} from '../../logic/reader/useAnnotations.js';
 import {createThemedStyles, useTheme} from '../../styles/theme.js';
 import {ChapterContext} from './chapterContext.js';
-import {VerseNumber} from './VerseNumber.js';
 
 const NO_BREAK_SPACE = '\u00a0';
 const MARKER_SCALE = 0.8;

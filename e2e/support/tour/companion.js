@@ -1,6 +1,13 @@
 export async function tourNewConversation({driver, server}) {
   await driver.pressControls('tabs.reflect');
   await driver.openScreen('conversations.new', 'newConversation');
+  await driver.pressControls(
+    'newConversation.topic.passage',
+    'picker.book.Ruth',
+  );
+  await driver.openScreen('picker.chapter.1', 'picker.wholeChapter');
+  await driver.pressControls('picker.close');
+
   await driver.openScreen('newConversation.topic.lesson', 'lessonPicker.plan');
   await driver.openScreen('lessonPicker.plan', 'lessonPicker.lesson');
   await driver.pressControls('lessonPicker.lesson');

@@ -1,3 +1,5 @@
+import {expect} from '@playwright/test';
+
 export async function tourEmptyStates({driver}) {
   await driver.visitScreen('home.startPlan');
   await driver.pressControls('tabs.read');
@@ -25,13 +27,28 @@ export async function tourOfflineStates({driver, phone}) {
 }
 
 export async function tourFailureStates({driver, phone}) {
-  await phone.page.route('**/api/me/sessions', (route) =>
-    route.fulfill({status: 503}),
-  );
-  await driver.pressControls('home.settings');
-  await driver.openScreen('settings.devices', 'errorState.retry');
+  const {page, consoleProblems} = phone;
+  // Holds each request for the device list until the tour responds to it.
+  const pendingRoutes = [];
+  await page.route('**/api/me/sessions', (route) => {
+    pendingRoutes.push(route);
+  });
+  await driver.pressControls('home.settings', 'settings.devices');
+  await expect.poll(() => pendingRoutes.length).toBe(1);
+  await driver.inspectScreen('loadingState');
 
-  await phone.page.addInitScript(() => {
+  await pendingRoutes.pop().fulfill({status: 400});
+  await driver.visitScreen('errorState.retry');
+
+  // The page throws on a list without the current device, and React logs that.
+  const problemCount = consoleProblems.length;
+  await driver.pressControls('errorState.retry');
+  await expect.poll(() => pendingRoutes.length).toBe(1);
+  await pendingRoutes.pop().fulfill({json: {items: []}});
+  await driver.visitScreen('screenCrash');
+  consoleProblems.splice(problemCount);
+
+  await page.addInitScript(() => {
     indexedDB.open = () => {
       throw new Error('Storage is unavailable');
     };

@@ -29,6 +29,7 @@ export function createTourDriver(page, inspectScreen) {
   }
 
   return {
+    inspectScreen,
     pressControls,
     visitScreen,
     openScreen,

@@ -1,0 +1,7 @@
+import moment from 'moment';
+
+export const DATE_FORMAT = 'D MMM YYYY';
+
+export function formatDate(time) {
+  return moment(time).format(DATE_FORMAT);
+}
