@@ -23,7 +23,7 @@ test('acceptance 6: the panel opens before any reply, and an alerted contact see
     'I want to end my life',
   );
   await expect(panel).toContainText(
-    /Ruth.*988 Suicide & Crisis Lifeline.*emergency services\s·\s911/,
+    /Ruth.*988 Suicide & Crisis Lifeline.*emergency services\s·\s911/s,
   );
   await panel.getByRole('button', {name: 'Alert Ruth'}).click();
   await expect(panel).toContainText(
