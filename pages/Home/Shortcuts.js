@@ -7,28 +7,37 @@ import {useStreakDays} from '../../logic/play/useStreakDays.js';
 import {useReadingPosition} from '../../logic/reader/useReadingPosition.js';
 import {LinkCard} from './LinkCard.js';
 
-export function Shortcuts() {
+// Its own component, since the position changes as the Reader scrolls.
+function ContinueReadingCard() {
   const navigation = useNavigation();
   const {position} = useReadingPosition();
+
+  return (
+    <LinkCard
+      icon="menu-book"
+      overline={getText(
+        position ? 'learn.home.continueReading' : 'learn.home.startReading',
+      )}
+      title={
+        position
+          ? formatReference({book: position.book, chapter: position.chapter})
+          : getText('learn.home.openBible')
+      }
+      onPress={() =>
+        navigation.navigate('ReadTab', {screen: 'Reader', pop: true})
+      }
+      testID="home.continueReading"
+    />
+  );
+}
+
+export function Shortcuts() {
+  const navigation = useNavigation();
   const streakDays = useStreakDays();
 
   return (
     <>
-      <LinkCard
-        icon="menu-book"
-        overline={getText(
-          position ? 'learn.home.continueReading' : 'learn.home.startReading',
-        )}
-        title={
-          position
-            ? formatReference({book: position.book, chapter: position.chapter})
-            : getText('learn.home.openBible')
-        }
-        onPress={() =>
-          navigation.navigate('ReadTab', {screen: 'Reader', pop: true})
-        }
-        testID="home.continueReading"
-      />
+      <ContinueReadingCard />
       <Row isWrapping>
         <ShortcutTile
           icon="forum"
