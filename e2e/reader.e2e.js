@@ -112,6 +112,16 @@ test('a screen reader gets each verse as one button that names its annotations',
   await expect(page.getByTestId('verseActions')).toContainText('Genesis 1:3');
 });
 
+test('the picker goes back from chapters to books', async ({phone: {page}}) => {
+  await page.getByTestId('tabs.read').click();
+  await page.getByTestId('reader.title').click();
+  await page.getByTestId('picker.book.John').click();
+
+  await page.getByRole('button', {name: 'All books'}).click();
+
+  await expect(page.getByTestId('picker.book.Genesis')).toBeVisible();
+});
+
 test('a downloaded translation can be chosen and read offline', async ({
   phone,
 }) => {

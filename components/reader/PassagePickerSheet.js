@@ -9,8 +9,6 @@ import {
 import {useCurrentTranslation} from '../../logic/reader/useCurrentTranslation.js';
 import {PAGE_CONTENT} from '../../styles/metrics.js';
 import {Button} from '../buttons/Button.js';
-import {Chip} from '../buttons/Chip.js';
-import {Row} from '../layout/Flex.js';
 import {Section} from '../layout/Section.js';
 import {Sheet} from '../popups/Sheet.js';
 import {SheetScrollView} from '../popups/SheetScrollViews.js';
@@ -20,45 +18,28 @@ import {TileGrid} from './TileGrid.js';
 
 const MIN_NUMBER_TILE_WIDTH = 58;
 
-function BackChip({label, onPress}) {
-  return (
-    <Row>
-      <Chip
-        icon="arrow-back"
-        label={label}
-        onPress={onPress}
-        testID="picker.back"
-      />
-    </Row>
-  );
-}
-
-function ChapterStep({book, currentChapter, onSelect, onBack}) {
+function ChapterStep({book, currentChapter, onSelect}) {
   const {chapterCount} = findBook(book);
   useCachedBookPreload(useCurrentTranslation().translationId, book);
 
   return (
-    <>
-      <BackChip label={getText('reader.picker.allBooks')} onPress={onBack} />
-      <TileGrid
-        values={Array.from({length: chapterCount}, (_, index) => index + 1)}
-        selectedValue={currentChapter}
-        minTileWidth={MIN_NUMBER_TILE_WIDTH}
-        getLabel={(chapter) => formatReference({book, chapter})}
-        onSelect={onSelect}
-        testID="picker.chapter"
-      />
-    </>
+    <TileGrid
+      values={Array.from({length: chapterCount}, (_, index) => index + 1)}
+      selectedValue={currentChapter}
+      minTileWidth={MIN_NUMBER_TILE_WIDTH}
+      getLabel={(chapter) => formatReference({book, chapter})}
+      onSelect={onSelect}
+      testID="picker.chapter"
+    />
   );
 }
 
-function VerseStep({book, chapter, onSelect, onBack}) {
+function VerseStep({book, chapter, onSelect}) {
   const {translationId} = useCurrentTranslation();
   const query = useChapter({translation: translationId, book, chapter});
 
   return (
     <>
-      <BackChip label={getText('reader.picker.allChapters')} onPress={onBack} />
       <Button
         label={getText('reader.picker.wholeChapter')}
         onPress={() => onSelect(null)}
@@ -115,8 +96,18 @@ export function PassagePickerSheet({
     }
   }
 
+  const showPreviousStep = () => setSelection(chapter ? {book} : {});
+
   return (
-    <Sheet title={title} isScrollable={false} onClose={onClose} testID="picker">
+    <Sheet
+      title={title}
+      backLabel={getText(
+        chapter ? 'reader.picker.allChapters' : 'reader.picker.allBooks',
+      )}
+      onBack={book ? showPreviousStep : null}
+      isScrollable={false}
+      onClose={onClose}
+      testID="picker">
       <SheetScrollView
         key={title}
         contentContainerStyle={PAGE_CONTENT}
@@ -129,7 +120,6 @@ export function PassagePickerSheet({
             book={book}
             currentChapter={current?.book === book ? current.chapter : null}
             onSelect={(number) => selectChapter({book, chapter: number})}
-            onBack={() => setSelection({})}
           />
         )}
         {chapter && (
@@ -139,7 +129,6 @@ export function PassagePickerSheet({
             onSelect={(verse) =>
               onSelect(formatReference({book, chapter, verse}))
             }
-            onBack={() => setSelection({book})}
           />
         )}
       </SheetScrollView>

@@ -68,6 +68,7 @@ export function NoteFilters({annotations, filters, onChange}) {
         testID="notes.text"
       />
       <ChipGroup
+        isSegmented
         label={getText('reader.notes.kind')}
         isLabelVisible={false}
         options={kindOptions}
@@ -88,22 +89,21 @@ export function NoteFilters({annotations, filters, onChange}) {
           onPress={() => setIsChoosingBook(true)}
           testID="notes.book"
         />
-        <Row gap="none">
-          {HIGHLIGHT_COLOURS.map((colour) => (
-            <ColourSwatch
-              key={colour}
-              colour={colour}
-              isSelected={colour === filters.colour}
-              onPress={() =>
-                onChange({
-                  kind: 'highlight',
-                  colour: colour === filters.colour ? null : colour,
-                })
-              }
-              testID={`notes.colour.${colour}`}
-            />
-          ))}
-        </Row>
+        {filters.kind === 'highlight' && (
+          <Row gap="none">
+            {HIGHLIGHT_COLOURS.map((colour) => (
+              <ColourSwatch
+                key={colour}
+                colour={colour}
+                isSelected={colour === filters.colour}
+                onPress={() =>
+                  onChange({colour: colour === filters.colour ? null : colour})
+                }
+                testID={`notes.colour.${colour}`}
+              />
+            ))}
+          </Row>
+        )}
       </Row>
       {isChoosingBook && (
         <BookFilterSheet

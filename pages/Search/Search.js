@@ -77,6 +77,7 @@ export function Search({navigation}) {
           search={search}
           filter={
             <ChipGroup
+              isSegmented
               label={getText('reader.search.testament')}
               isLabelVisible={false}
               options={[WHOLE_BIBLE, ...TESTAMENTS].map((value) => ({
