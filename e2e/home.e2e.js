@@ -54,3 +54,10 @@ test('backgrounded at 23:58, day 2 is open at 00:02 with no restart', async ({
     'Today · Day 2 of 7',
   );
 });
+
+test('Reflect on Home starts a new conversation', async ({phone: {page}}) => {
+  await page.getByTestId('home.reflect').click();
+  await page.getByTestId('newConversation.begin').click();
+
+  await expect(page.getByTestId('chat.empty')).toBeVisible();
+});

@@ -43,7 +43,7 @@ export function Shortcuts() {
           icon="forum"
           title={getText('common.tabs.reflect')}
           subtitle={getText('learn.home.reflectHint')}
-          onPress={() => navigation.navigate('ReflectTab')}
+          onPress={() => navigation.navigate('NewConversation')}
           testID="home.reflect"
         />
         <ShortcutTile

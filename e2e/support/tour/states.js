@@ -16,7 +16,7 @@ export async function tourEmptyStates({driver}) {
   await driver.openScreen('circle.tabs.sent', 'circle.empty');
 }
 
-/** Visits each tab without a connection, before its first download. */
+/** Visits the tabs that need a connection, without one. */
 export async function tourOfflineStates({driver, phone}) {
   await phone.setOffline(true);
   await driver.openScreen('tabs.read', 'errorState.retry', 'reader');
