@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {formatReference} from '@threefold/rules/references.js';
-import moment from 'moment';
 import {memo} from 'react';
 import {Text, View} from 'react-native';
 // React Native's own Pressable also fires at the end of a swipe.
@@ -12,6 +11,7 @@ import {Column, Row} from '../../components/layout/Flex.js';
 import {VerseExcerpt} from '../../components/reader/VerseExcerpt.js';
 import {AppText} from '../../components/text/AppText.js';
 import {useToast} from '../../logic/app/toasts.js';
+import {formatDate} from '../../logic/localization/dates.js';
 import {getText} from '../../logic/localization/index.js';
 import {useAnnotationActions} from '../../logic/reader/useAnnotations.js';
 import {CORNER_RADIUS, MIN_TARGET_SIZE, SPACING} from '../../styles/metrics.js';
@@ -31,7 +31,7 @@ function describeAnnotation({kind, colour, updatedAt}) {
           colour: getText(`reader.colours.${colour}`),
         })
       : getText(`reader.kinds.${kind}.name`),
-    date: moment(updatedAt).format('D MMM YYYY'),
+    date: formatDate(updatedAt),
   });
 }
 
