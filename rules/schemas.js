@@ -5,7 +5,7 @@ const TIMESTAMP_MESSAGE = 'Give a time such as 2027-01-31T09:30:00Z.';
 const MAX_TIMESTAMP_MS = Date.UTC(9999, 11, 31, 23, 59, 59, 999);
 
 // Lower case is how PostgreSQL returns a UUID, so ids compare equal as strings.
-export const idSchema = z.uuid('This is not a valid id.').toLowerCase();
+export const idSchema = z.guid('This is not a valid id.').toLowerCase();
 
 /** An ISO 8601 time with an offset, from 1970 to 9999. It stays a string. */
 export const timestampSchema = z.iso
