@@ -72,6 +72,27 @@ test('sets a verified quotation apart and opens its chip in the Reader', async (
   await expect(page.getByText(/grievous words stir up anger/)).toBeVisible();
 });
 
+test('shows messages in the chosen font and size', async ({
+  phone: {page},
+  server,
+}) => {
+  server.gateways.ai.enqueueReply(
+    'Try this:\n\n> “A soft answer turneth away wrath” (Proverbs 15:1)',
+  );
+  await startChat(page, MESSAGE);
+
+  await page.getByTestId('chat.menu').click();
+  await page.getByTestId('chatMenu.readingSettings').click();
+  await page.getByTestId('readingSettings.increase').click();
+  await page.getByTestId('readingSettings.fontFamily.dyslexic').click();
+
+  for (const text of [MESSAGE, 'Try this', 'A soft answer']) {
+    const element = page.getByTestId('chat').getByText(text);
+    await expect(element).toHaveCSS('font-size', '20px');
+    await expect(element).toHaveCSS('font-family', /OpenDyslexic/);
+  }
+});
+
 test('removes an invented reference and says so', async ({
   phone: {page},
   server,

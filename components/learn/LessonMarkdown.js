@@ -11,7 +11,7 @@ import {useReadingFont} from '../../logic/app/preferences.js';
 import {useToast} from '../../logic/app/toasts.js';
 import {useCrisisPanel} from '../../logic/crisis/crisisPanelContext.js';
 import {getText} from '../../logic/localization/index.js';
-import {SPACING} from '../../styles/metrics.js';
+import {createMarkdownStyles, mapHeadingTypes} from '../../styles/markdown.js';
 import {useTheme} from '../../styles/theme.js';
 import {FONTS, TYPE_SCALE} from '../../styles/typography.js';
 
@@ -21,11 +21,6 @@ const CAPTION_FONT = {
   color: 'muted',
 };
 const PARSER = createLessonParser(MarkdownIt);
-const HEADING_TYPES = [1, 2, 3, 4, 5, 6].map((level) => `heading${level}`);
-
-function mapHeadingTypes(value) {
-  return Object.fromEntries(HEADING_TYPES.map((type) => [type, value]));
-}
 
 function LessonLink({url, children}) {
   const {dialer} = useServices();
@@ -62,33 +57,6 @@ const RENDER_RULES = {
   ),
   softbreak: () => ' ',
 };
-
-function createMarkdownStyles(colors, {fonts, textStyle, color = 'text'}) {
-  return {
-    ...mapHeadingTypes({fontFamily: fonts.bold}),
-    body: {
-      ...textStyle,
-      color: colors[color],
-      gap: SPACING.lg,
-      paddingVertical: SPACING.xs,
-    },
-    paragraph: {},
-    textgroup: textStyle,
-    strong: {fontFamily: fonts.bold},
-    em: {fontFamily: fonts.italic},
-    link: {color: colors.teal, textDecorationLine: 'underline'},
-    blockquote: {
-      borderLeftColor: colors.line,
-      borderLeftWidth: 3,
-      fontFamily: fonts.italic,
-      gap: SPACING.md,
-      paddingLeft: SPACING.md,
-    },
-    list_item: {flexDirection: 'row', gap: SPACING.sm},
-    bullet_list_content: {flex: 1},
-    ordered_list_content: {flex: 1},
-  };
-}
 
 function ThemedMarkdown({markdown, isCaption = false}) {
   const {colors} = useTheme();

@@ -4,6 +4,7 @@ import {ConsentSheet} from '../../components/companion/ConsentSheet.js';
 import {HelpIconButton} from '../../components/crisis/HelpButtons.js';
 import {Page} from '../../components/layout/Page.js';
 import {ConfirmPopup} from '../../components/popups/ConfirmPopup.js';
+import {ReadingSettingsSheet} from '../../components/popups/ReadingSettingsSheet.js';
 import {getErrorMessage} from '../../logic/app/errorMessages.js';
 import {useCrisisPanel} from '../../logic/crisis/crisisPanelContext.js';
 import {getText} from '../../logic/localization/index.js';
@@ -74,9 +75,13 @@ export function Chat({route}) {
       {overlayName === 'menu' && (
         <ChatMenuSheet
           onGetHelp={() => openCrisisPanel()}
+          onOpenReadingSettings={() => setOverlayName('readingSettings')}
           onDelete={() => setOverlayName('deletion')}
           onClose={closeOverlay}
         />
+      )}
+      {overlayName === 'readingSettings' && (
+        <ReadingSettingsSheet onClose={closeOverlay} />
       )}
       {overlayName === 'deletion' && (
         <ConfirmPopup

@@ -3,7 +3,12 @@ import {ListRow} from '../../components/layout/ListRow.js';
 import {Sheet} from '../../components/popups/Sheet.js';
 import {getText} from '../../logic/localization/index.js';
 
-export function ChatMenuSheet({onGetHelp, onDelete, onClose}) {
+export function ChatMenuSheet({
+  onGetHelp,
+  onOpenReadingSettings,
+  onDelete,
+  onClose,
+}) {
   return (
     <Sheet
       title={getText('companion.chat.menu')}
@@ -15,6 +20,12 @@ export function ChatMenuSheet({onGetHelp, onDelete, onClose}) {
           title={getText('common.getHelp')}
           onPress={onGetHelp}
           testID="chatMenu.help"
+        />
+        <ListRow
+          icon="text-fields"
+          title={getText('common.readingSettings.title')}
+          onPress={onOpenReadingSettings}
+          testID="chatMenu.readingSettings"
         />
         <ListRow
           isDestructive

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Touchable} from '../../components/buttons/Touchable.js';
 import {Icon} from '../../components/graphics/Icon.js';
 import {AppText} from '../../components/text/AppText.js';
+import {ReadingText} from '../../components/text/ReadingText.js';
 import {getErrorMessage} from '../../logic/app/errorMessages.js';
 import {getText} from '../../logic/localization/index.js';
 import {CORNER_RADIUS, SPACING} from '../../styles/metrics.js';
@@ -57,9 +58,9 @@ export const MemberMessage = memo(function MemberMessageView({
   return (
     <View style={styles.container}>
       <View style={styles.bubble} testID="chat.memberMessage">
-        <AppText selectable color="onHero">
+        <ReadingText selectable color="onHero">
           {message.text}
-        </AppText>
+        </ReadingText>
       </View>
       {onRetry && <SendFailure message={message} onRetry={onRetry} />}
     </View>

@@ -2,10 +2,11 @@ import Markdown, {MarkdownIt} from 'react-native-markdown-display';
 import {Column} from '../../components/layout/Flex.js';
 import {AppText} from '../../components/text/AppText.js';
 import {ReadingText} from '../../components/text/ReadingText.js';
+import {useReadingFont} from '../../logic/app/preferences.js';
 import {splitReply} from '../../logic/companion/replyBlocks.js';
+import {createMarkdownStyles} from '../../styles/markdown.js';
 import {CORNER_RADIUS, SPACING} from '../../styles/metrics.js';
-import {createThemedStyles} from '../../styles/theme.js';
-import {FONTS, TYPE_SCALE} from '../../styles/typography.js';
+import {createThemedStyles, useTheme} from '../../styles/theme.js';
 
 // Links and images stay plain text: a reply must not open or load an address.
 const parser = MarkdownIt('zero').enable([
@@ -21,7 +22,7 @@ function VerifiedQuotation({text, citations}) {
 
   return (
     <Column gap="xs" style={styles.quotation} testID="chat.quotation">
-      <ReadingText selectable face="italic" style={styles.quotationText}>
+      <ReadingText selectable face="italic">
         {text}
       </ReadingText>
       {citations.length > 0 && (
@@ -34,7 +35,8 @@ function VerifiedQuotation({text, citations}) {
 }
 
 export function ReplyText({reply}) {
-  const markdownStyles = useMarkdownStyles();
+  const {colors} = useTheme();
+  const markdownStyles = createMarkdownStyles(colors, useReadingFont());
 
   return splitReply(reply).map(({type, text, citations}, index) =>
     type === 'quotation' ? (
@@ -45,7 +47,11 @@ export function ReplyText({reply}) {
         citations={reply.citations.length > 1 ? citations : []}
       />
     ) : (
-      <Markdown key={index} markdownit={parser} style={markdownStyles}>
+      <Markdown
+        key={index}
+        markdownit={parser}
+        mergeStyle={false}
+        style={markdownStyles}>
         {text.replace(/^#{1,6} +(.+)$/gm, '**$1**')}
       </Markdown>
     ),
@@ -58,21 +64,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: CORNER_RADIUS,
     paddingHorizontal: SPACING.md,
     paddingVertical: 10,
-  },
-  quotationText: {fontSize: 17, lineHeight: 25},
-}));
-
-const useMarkdownStyles = createThemedStyles((colors) => ({
-  body: {...TYPE_SCALE.body, color: colors.text, gap: SPACING.sm},
-  paragraph: {marginBottom: 0, marginTop: 0},
-  strong: {fontFamily: FONTS.sans.bold, fontWeight: 'normal'},
-  em: {fontFamily: FONTS.sans.italic, fontStyle: 'normal'},
-  hr: {backgroundColor: colors.line},
-  blockquote: {
-    backgroundColor: colors.card,
-    borderColor: colors.line,
-    borderLeftWidth: 2,
-    marginLeft: 0,
-    paddingHorizontal: SPACING.md,
   },
 }));
