@@ -6,7 +6,7 @@ export default {
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   // These packages ship ES modules or JSX, which Jest must transform.
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|make-plural|react-error-boundary|standard-navigation))',
+    'node_modules/(?!(@?react-native|@react-navigation|make-plural|react-error-boundary|standard-navigation))',
   ],
   fakeTimers: {enableGlobally: true},
   testTimeout: 60000,
