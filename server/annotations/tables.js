@@ -9,19 +9,13 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import {users} from '../accounts/index.js';
-
-function createUserIdColumn() {
-  return uuid()
-    .notNull()
-    .references(() => users.id, {onDelete: 'cascade'});
-}
+import {createUserReference} from '../accounts/index.js';
 
 /** One row per member, kind and verse. A deleted row stays, without its content. */
 export const annotations = pgTable(
   'annotations',
   {
-    userId: createUserIdColumn(),
+    userId: createUserReference(),
     kind: text().notNull(),
     book: text().notNull(),
     chapter: smallint().notNull(),
@@ -55,7 +49,7 @@ export const annotations = pgTable(
 
 /** The last change number given to each member. Its row lock orders their writes. */
 export const annotationCounters = pgTable('annotation_counters', {
-  userId: createUserIdColumn().primaryKey(),
+  userId: createUserReference().primaryKey(),
   changeNumber: bigint({mode: 'number'}).notNull(),
 });
 
@@ -63,7 +57,7 @@ export const annotationCounters = pgTable('annotation_counters', {
 export const annotationEdits = pgTable(
   'annotation_edits',
   {
-    userId: createUserIdColumn(),
+    userId: createUserReference(),
     annotationId: uuid().notNull(),
     editId: uuid().notNull(),
   },
