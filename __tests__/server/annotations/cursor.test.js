@@ -67,17 +67,15 @@ test('a deletion after the cursor is pulled as a marker', async () => {
 test('changes continue on the next page', async () => {
   const numbers = listNumbers(CHANGES_PAGE_SIZE + 1);
   const time = new Date(UPDATED_AT);
-  await server.db
-    .insert(annotations)
-    .values(
-      numbers.map((number) => ({
-        ...createKey(number),
-        id: randomUUID(),
-        createdAt: time,
-        updatedAt: time,
-        changeNumber: number,
-      })),
-    );
+  await server.db.insert(annotations).values(
+    numbers.map((number) => ({
+      ...createKey(number),
+      id: randomUUID(),
+      createdAt: time,
+      updatedAt: time,
+      changeNumber: number,
+    })),
+  );
   const firstPage = await pullChanges();
   const secondPage = await pullChanges(firstPage.cursor);
   assert.deepEqual([firstPage.hasMore, secondPage.hasMore], [true, false]);
