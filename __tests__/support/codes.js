@@ -1,5 +1,5 @@
 /** Returns the one-time code in the text of `message`. */
-export function readCode(message) {
+function readCode(message) {
   return message.text.match(/\b\d{6}\b/)[0];
 }
 

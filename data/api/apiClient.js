@@ -1,6 +1,6 @@
 import {ApiError} from './ApiError.js';
 
-export const REQUEST_TIMEOUT_MS = 15000;
+const REQUEST_TIMEOUT_MS = 15000;
 
 function formatQueryString(query = {}) {
   const pairs = Object.entries(query)

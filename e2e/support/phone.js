@@ -1,4 +1,4 @@
-export const PHONE_VIEWPORT = {width: 390, height: 844};
+const PHONE_VIEWPORT = {width: 390, height: 844};
 const API_URL_PATTERN = '**/api/**';
 
 function collectConsoleProblems(page) {

@@ -3,9 +3,9 @@ import {countrySchema} from '../countries.js';
 
 export const PROVIDER_KINDS = ['hotline', 'counselling', 'pastoral'];
 export const PROVIDER_TOPICS = ['suicide', 'abuse', 'children', 'general'];
-export const MAX_PROVIDER_NAME_LENGTH = 120;
-export const MAX_PROVIDER_HOURS_LENGTH = 120;
-export const MAX_PROVIDER_SOURCES = 10;
+const MAX_PROVIDER_NAME_LENGTH = 120;
+const MAX_PROVIDER_HOURS_LENGTH = 120;
+const MAX_PROVIDER_SOURCES = 10;
 export const VERIFICATION_LIFETIME_MONTHS = 6;
 
 const MAX_URL_LENGTH = 500;

@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {findBook, TESTAMENTS} from '../books.js';
 
-export const SEARCH_QUERY_MAX_LENGTH = 200;
+const SEARCH_QUERY_MAX_LENGTH = 200;
 export const SEARCH_PAGE_SIZE = 25;
 export const PASSAGE_BATCH_MAX_REFERENCES = 200;
 export const PASSAGE_BATCH_MAX_VERSES = 5000;
@@ -17,7 +17,7 @@ function createNumberParameterSchema(message) {
 }
 
 /** Accepts a book name in any case and outputs its canonical spelling. */
-export const bookParameterSchema = z
+const bookParameterSchema = z
   .string()
   .refine((name) => findBook(name) !== null, 'That isn’t a book of the Bible.')
   .transform((name) => findBook(name).name);
