@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {Touchable} from '../components/buttons/Touchable.js';
+import {TabTouchable} from '../components/buttons/TabTouchable.js';
 import {CountBadge} from '../components/graphics/CountBadge.js';
 import {Icon} from '../components/graphics/Icon.js';
 import {AppText} from '../components/text/AppText.js';
@@ -16,14 +16,10 @@ function TabButton({tab, isSelected, badgeCount, onPress}) {
   const color = isSelected ? 'teal' : 'muted';
 
   return (
-    <Touchable
-      role="tab"
-      aria-selected={isSelected}
-      aria-label={
-        badgeCount > 0
-          ? getText('common.tabs.withBadge', {label, count: badgeCount})
-          : label
-      }
+    <TabTouchable
+      label={label}
+      badgeCount={badgeCount}
+      isSelected={isSelected}
       onPress={onPress}
       style={styles.tab}
       testID={`tabs.${tab.id}`}>
@@ -43,7 +39,7 @@ function TabButton({tab, isSelected, badgeCount, onPress}) {
         style={!isSelected && styles.unselectedLabel}>
         {label}
       </AppText>
-    </Touchable>
+    </TabTouchable>
   );
 }
 

@@ -2,10 +2,12 @@ import {getCountryName} from '@threefold/rules/countries.js';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {getText} from '../../logic/localization/index.js';
-import {CORNER_RADIUS, SPACING} from '../../styles/metrics.js';
+import {SPACING} from '../../styles/metrics.js';
 import {createThemedStyles} from '../../styles/theme.js';
 import {Touchable} from '../buttons/Touchable.js';
 import {Icon} from '../graphics/Icon.js';
+import {defineFieldFrameStyles} from '../inputs/fieldFrameStyles.js';
+import {FieldMessage} from '../inputs/FieldMessage.js';
 import {Column} from '../layout/Flex.js';
 import {CountryPickerSheet} from '../popups/CountryPickerSheet.js';
 import {AppText} from '../text/AppText.js';
@@ -25,17 +27,16 @@ export function CountryField({form, testID}) {
       <Touchable
         aria-label={getText('accounts.country.change', {name})}
         onPress={() => setIsPickerOpen(true)}
-        style={[styles.frame, error && styles.invalidFrame]}
+        style={[styles.frame, styles.button, error && styles.invalidFrame]}
         testID={testID}>
         <AppText style={styles.name}>{name}</AppText>
         <Icon name="expand-more" color="muted" />
       </Touchable>
-      <AppText
-        variant="caption"
-        color={error ? 'error' : 'muted'}
-        role={error && 'alert'}>
-        {error?.message ?? getText('accounts.country.hint')}
-      </AppText>
+      <FieldMessage
+        error={error?.message}
+        hint={getText('accounts.country.hint')}
+        testID={testID}
+      />
       {isPickerOpen && (
         <CountryPickerSheet
           value={field.value}
@@ -48,15 +49,7 @@ export function CountryField({form, testID}) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: {
-    alignItems: 'center',
-    backgroundColor: colors.card,
-    borderColor: colors.line,
-    borderRadius: CORNER_RADIUS,
-    borderWidth: 1,
-    flexDirection: 'row',
-    padding: SPACING.md,
-  },
-  invalidFrame: {borderColor: colors.error},
+  ...defineFieldFrameStyles(colors),
+  button: {padding: SPACING.md},
   name: {flex: 1},
 }));

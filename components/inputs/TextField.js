@@ -1,13 +1,14 @@
 import {useState} from 'react';
 import {TextInput, View} from 'react-native';
-import {useAnnouncement} from '../../logic/app/useAnnouncement.js';
 import {getText} from '../../logic/localization/index.js';
-import {CORNER_RADIUS, SPACING} from '../../styles/metrics.js';
+import {SPACING} from '../../styles/metrics.js';
 import {createThemedStyles, useTheme} from '../../styles/theme.js';
 import {TYPE_SCALE} from '../../styles/typography.js';
 import {IconButton} from '../buttons/IconButton.js';
 import {Column} from '../layout/Flex.js';
 import {AppText} from '../text/AppText.js';
+import {defineFieldFrameStyles} from './fieldFrameStyles.js';
+import {FieldMessage} from './FieldMessage.js';
 
 const COUNTER_THRESHOLD = 0.8;
 
@@ -49,7 +50,6 @@ export function TextField({
   const {name: themeName, colors} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  useAnnouncement(error);
 
   return (
     <Column gap="xs" style={style}>
@@ -96,20 +96,7 @@ export function TextField({
         )}
         {trailing}
       </View>
-      {Boolean(error) && (
-        <AppText
-          variant="caption"
-          color="error"
-          role="alert"
-          testID={`${testID}.error`}>
-          {error}
-        </AppText>
-      )}
-      {!error && Boolean(hint) && (
-        <AppText variant="caption" color="muted">
-          {hint}
-        </AppText>
-      )}
+      <FieldMessage error={error} hint={hint} testID={testID} />
       {characterLimit && (
         <CharacterCounter
           length={inputProps.value.length}
@@ -121,19 +108,11 @@ export function TextField({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: {
-    alignItems: 'center',
-    backgroundColor: colors.card,
-    borderColor: colors.line,
-    borderRadius: CORNER_RADIUS,
-    borderWidth: 1,
-    flexDirection: 'row',
-  },
+  ...defineFieldFrameStyles(colors),
   focusedFrame: {
     borderColor: colors.teal,
     boxShadow: `0 0 0 1px ${colors.teal}`,
   },
-  invalidFrame: {borderColor: colors.error},
   focusedInvalidFrame: {boxShadow: `0 0 0 1px ${colors.error}`},
   input: {
     color: colors.text,

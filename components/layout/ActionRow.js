@@ -1,6 +1,6 @@
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {AppText} from '../text/AppText.js';
-import {Column, Row} from './Flex.js';
+import {Row} from './Flex.js';
+import {RowText} from './RowText.js';
 
 const MIN_DESCRIPTION_WIDTH = 120;
 
@@ -12,14 +12,7 @@ export function ActionRow({leading, title, subtitle, children}) {
     <Row isWrapping gap="sm" justify="flex-end">
       <Row style={[styles.description, {flexBasis}]}>
         {leading}
-        <Column gap="none" isFlexible>
-          <AppText variant="strong">{title}</AppText>
-          {Boolean(subtitle) && (
-            <AppText variant="caption" color="muted">
-              {subtitle}
-            </AppText>
-          )}
-        </Column>
+        <RowText title={title} subtitle={subtitle} />
       </Row>
       <Row isWrapping gap="sm" justify="flex-end" style={styles.actions}>
         {children}

@@ -2,8 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../styles/metrics.js';
 import {Touchable} from '../buttons/Touchable.js';
 import {Icon} from '../graphics/Icon.js';
-import {AppText} from '../text/AppText.js';
-import {Column} from './Flex.js';
+import {RowText} from './RowText.js';
 
 /** A row of a `ListGroup`. A pressable row ends in a chevron unless it is destructive. */
 export function ListRow({
@@ -23,16 +22,11 @@ export function ListRow({
     <Container style={[styles.row, style]} {...props}>
       {icon && <Icon name={icon} color={isDestructive ? 'error' : 'teal'} />}
       {leading}
-      <Column gap="none" isFlexible>
-        <AppText variant="strong" color={isDestructive ? 'error' : 'text'}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="caption" color="muted">
-            {subtitle}
-          </AppText>
-        )}
-      </Column>
+      <RowText
+        title={title}
+        titleColor={isDestructive ? 'error' : 'text'}
+        subtitle={subtitle}
+      />
       {trailing ?? (hasChevron && <Icon name="chevron-right" color="muted" />)}
     </Container>
   );

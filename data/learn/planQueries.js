@@ -1,4 +1,5 @@
 import {queryOptions} from '@tanstack/react-query';
+import {splitIntoBatches} from '../batches.js';
 import {ignoreCacheWriteError} from '../store/errors.js';
 
 // Small enough that a batch of long chapters stays within the API's verse limit.
@@ -12,18 +13,10 @@ export function getCatalogueQuery({api}) {
 }
 
 async function fetchVersesByReference(api, translation, references) {
-  const requests = [];
-  for (
-    let start = 0;
-    start < references.length;
-    start += REFERENCES_PER_REQUEST
-  ) {
-    requests.push(
-      api.post(`/scripture/${translation}/passages`, {
-        references: references.slice(start, start + REFERENCES_PER_REQUEST),
-      }),
-    );
-  }
+  const requests = splitIntoBatches(references, REFERENCES_PER_REQUEST).map(
+    (batch) =>
+      api.post(`/scripture/${translation}/passages`, {references: batch}),
+  );
   const passages = (await Promise.all(requests)).flatMap(({items}) => items);
   return Object.fromEntries(
     passages.map(({reference, verses}) => [reference, verses]),

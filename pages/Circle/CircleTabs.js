@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {Touchable} from '../../components/buttons/Touchable.js';
+import {TabTouchable} from '../../components/buttons/TabTouchable.js';
 import {CountBadge} from '../../components/graphics/CountBadge.js';
 import {AppText} from '../../components/text/AppText.js';
 import {useIncomingRequestCount} from '../../logic/circle/useIncomingRequestCount.js';
@@ -15,14 +15,10 @@ function CircleTab({tab, badgeCount, isSelected, onPress}) {
   const label = getText(`circle.tabs.${tab}`);
 
   return (
-    <Touchable
-      role="tab"
-      aria-selected={isSelected}
-      aria-label={
-        badgeCount > 0
-          ? getText('common.tabs.withBadge', {label, count: badgeCount})
-          : label
-      }
+    <TabTouchable
+      label={label}
+      badgeCount={badgeCount}
+      isSelected={isSelected}
       onPress={onPress}
       style={[styles.tab, isSelected && styles.selectedTab]}
       testID={`circle.tabs.${tab}`}>
@@ -33,7 +29,7 @@ function CircleTab({tab, badgeCount, isSelected, onPress}) {
         {label}
       </AppText>
       <CountBadge count={badgeCount} />
-    </Touchable>
+    </TabTouchable>
   );
 }
 

@@ -5,8 +5,8 @@ import {Keyboard, StyleSheet} from 'react-native';
 import {Button} from '../../components/buttons/Button.js';
 import {Icon} from '../../components/graphics/Icon.js';
 import {Card} from '../../components/layout/Card.js';
-import {Column, Row} from '../../components/layout/Flex.js';
-import {AppText} from '../../components/text/AppText.js';
+import {Row} from '../../components/layout/Flex.js';
+import {RowText} from '../../components/layout/RowText.js';
 import {
   useEnrollmentChange,
   useEnrollments,
@@ -67,14 +67,10 @@ function CompletedCard({enrollment, lesson, nowMs, onUndo}) {
     <Card testID="lesson.completed">
       <Row aria-live="polite" style={styles.summary}>
         <Icon name="check-circle" size={32} color="teal" />
-        <Column gap="none" isFlexible>
-          <AppText variant="strong">
-            {getText('learn.lesson.completed', {day: lesson.dayIndex})}
-          </AppText>
-          <AppText variant="caption" color="muted">
-            {message}
-          </AppText>
-        </Column>
+        <RowText
+          title={getText('learn.lesson.completed', {day: lesson.dayIndex})}
+          subtitle={message}
+        />
       </Row>
       <Row gap="sm" isWrapping justify="flex-end">
         {canUndoCompletion(enrollment, lesson.id, enrollments) && (

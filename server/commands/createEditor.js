@@ -4,12 +4,9 @@ import {
   generatePassword,
   setEditorPassword,
 } from '../backOffice/editors/editorAccounts.js';
-import {connectDatabase} from '../db/connection.js';
-import {getDriverError} from '../db/errors.js';
 import {migrateDatabase} from '../db/migrate.js';
 import {HttpError} from '../http/errors.js';
-import {readDatabaseUrl} from '../settings.js';
-import {describeStartupError} from '../startupErrors.js';
+import {runCommand} from './runCommand.js';
 
 class UsageError extends Error {
   message =
@@ -28,31 +25,19 @@ function readArguments() {
   return {email: positionals[0], isReset: isReset === true};
 }
 
-async function runCommand() {
-  const {email, isReset} = readArguments();
-  const {db, pool} = connectDatabase(readDatabaseUrl(process.env));
-  try {
-    await migrateDatabase(pool);
-    const password = generatePassword();
-    const saveEditor = isReset ? setEditorPassword : createEditor;
-    const context = {db, clock: {now: Date.now}};
-    const editor = await saveEditor(context, {email, password});
-    console.log(`Editor:   ${editor.email}
+async function issuePassword(context, {email, isReset}) {
+  await migrateDatabase(context.pool);
+  const password = generatePassword();
+  const saveEditor = isReset ? setEditorPassword : createEditor;
+  const editor = await saveEditor(context, {email, password});
+  console.log(`Editor:   ${editor.email}
 Password: ${password}
 
 The password is shown only once. Sign in at /admin and change it under Editors.`);
-  } finally {
-    await pool.end();
-  }
 }
 
-try {
-  await runCommand();
-} catch (error) {
-  console.error(
-    error instanceof UsageError || error instanceof HttpError
-      ? error.message
-      : describeStartupError(getDriverError(error)),
-  );
-  process.exitCode = 1;
-}
+await runCommand({
+  readArguments,
+  execute: issuePassword,
+  expectedErrorTypes: [UsageError, HttpError],
+});

@@ -3,14 +3,11 @@ import {parseArgs} from 'node:util';
 
 import {z} from 'zod';
 
-import {connectDatabase} from '../db/connection.js';
-import {getDriverError} from '../db/errors.js';
 import {migrateDatabase} from '../db/migrate.js';
 import {loadBundledTranslations} from '../scripture/loadBundledTranslations.js';
 import {ImportError} from '../scripture/usfm/importError.js';
 import {importTranslation} from '../scripture/usfm/importTranslation.js';
-import {readDatabaseUrl} from '../settings.js';
-import {describeStartupError} from '../startupErrors.js';
+import {runCommand} from './runCommand.js';
 
 const USAGE =
   'Usage: npm run import-translation -w server -- DIRECTORY --id ID --name NAME --copyright TEXT [--replace]';
@@ -65,25 +62,15 @@ function readArguments() {
   }
 }
 
-async function runCommand() {
-  const options = readArguments();
-  const {db, pool} = connectDatabase(readDatabaseUrl(process.env));
-  try {
-    await migrateDatabase(pool, () => loadBundledTranslations(db));
-    await importTranslation({db, clock: {now: Date.now}}, options, console.log);
-  } finally {
-    await pool.end();
-  }
+async function importDirectory(context, options) {
+  await migrateDatabase(context.pool, () =>
+    loadBundledTranslations(context.db),
+  );
+  await importTranslation(context, options, console.log);
 }
 
-try {
-  await runCommand();
-} catch (error) {
-  // Drizzle's own message would print the whole translation as query parameters.
-  console.error(
-    error instanceof ImportError
-      ? error.message
-      : describeStartupError(getDriverError(error)),
-  );
-  process.exitCode = 1;
-}
+await runCommand({
+  readArguments,
+  execute: importDirectory,
+  expectedErrorTypes: [ImportError],
+});
