@@ -1,10 +1,10 @@
 import {SECRET_NAMES} from '../../data/session/session.js';
-import {startFaultyProxy} from './faultyProxy.js';
+import {startHttpProxy} from './httpProxy.js';
 import {createTestDevice} from './testDevice.js';
 
-/** A test device, signed in as `member`, behind its own faulty proxy. */
+/** A test device, signed in as `member`, behind its own HTTP proxy. */
 export async function createReaderDevice(server, member) {
-  const proxy = await startFaultyProxy(server.url);
+  const proxy = await startHttpProxy(server.url);
   const device = await createTestDevice(proxy.url);
   const closeDataLayer = device.close;
   await device.signIn(member);

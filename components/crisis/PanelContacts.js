@@ -61,12 +61,12 @@ export function PanelContacts({dialer}) {
   if (contacts.length === 0) {
     return null;
   }
-  const shownContacts = isFolded ? contacts.slice(0, contactLimit) : contacts;
+  const visibleContacts = isFolded ? contacts.slice(0, contactLimit) : contacts;
   const foldedCount = contacts.length - contactLimit;
 
   return (
     <Section title={getText('crisis.circleTitle')} testID="crisisPanel.circle">
-      {shownContacts.map((contact) => (
+      {visibleContacts.map((contact) => (
         <PanelContact key={contact.id} contact={contact} dialer={dialer} />
       ))}
       {foldedCount > 0 && (

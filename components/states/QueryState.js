@@ -1,7 +1,7 @@
 import {ErrorState} from './ErrorState.js';
 import {LoadingState} from './LoadingState.js';
 
-/** Renders `children(data)`. Cached data wins over a failed refetch. */
+/** Renders `children(data)`. Cached data takes precedence over a failed refetch. */
 export function QueryState({query, offlineTitle, children}) {
   if (query.data !== undefined) {
     return children(query.data);

@@ -85,7 +85,7 @@ export async function sendMessage(account, message) {
   return result;
 }
 
-/** Unsent messages go first, so they leave the phone even when it is offline. */
+/** Unsent messages are removed first, so that their removal also works offline. */
 export async function deleteConversation(account, conversation) {
   const {api, queryClient} = account;
   const {id} = conversation;

@@ -41,7 +41,7 @@ export async function loadOutbox({namespace, api}) {
       await entries.markRejected(entry, {code, message});
       return;
     }
-    // Listeners store the response first, so the change is never in neither.
+    // Listeners store the response first, so the change is always queued or cached.
     for (const {kind, listener} of deliveryListeners) {
       if (isRunning && kind === entry.kind) {
         await listener(response, entry);

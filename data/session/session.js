@@ -53,8 +53,8 @@ export async function loadSession({apiUrl, services, store, serverClock}) {
     account.outbox.stop();
     services.share.deleteSharedFiles();
     try {
-      // The token goes last: if the app is killed midway, it is still there to
-      // draw the 401 that repeats this cleanup.
+      // The token is removed last: if the app is killed midway, it remains to
+      // trigger the 401 that repeats this cleanup.
       await account.cache.destroy();
       if (endReason === 'account_deleted') {
         await account.localData.destroy();

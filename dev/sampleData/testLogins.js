@@ -1,6 +1,6 @@
 const TEST_PASSWORD = 'threefold-dev';
 
-/** The first member has a lived-in account; the others are her Circle. */
+/** The first member has sample data in every feature; the others are her Circle. */
 export const TEST_MEMBERS = ['Grace', 'Ruth', 'Daniel'].map((displayName) => ({
   email: `${displayName.toLowerCase()}@example.org`,
   password: TEST_PASSWORD,

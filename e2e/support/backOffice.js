@@ -34,7 +34,7 @@ export async function previewCsvImport(page, lines) {
 
 export const test = appTest.extend({
   // Overriding a worker fixture gives these tests their own worker and server,
-  // so the app's other tests never meet edited content.
+  // so the app's other tests never read edited content.
   serverOptions: [{}, {scope: 'worker'}],
 
   /** Signs a new editor in. The test fails on an uncaught script error. */

@@ -30,11 +30,11 @@ export function createGameDriver(page) {
   const pressButton = (answer) => page.getByTestId(`game.${answer}`).click();
 
   /** `outcomes[i]` says whether to answer card i correctly. Returns the questions. */
-  async function answerCards(outcomes, giveAnswer) {
+  async function answerCards(outcomes, submitAnswer) {
     const questions = [];
     for (const isCorrect of outcomes) {
       const question = await readQuestion();
-      await giveAnswer(isCorrect ? question.isTrue : !question.isTrue);
+      await submitAnswer(isCorrect ? question.isTrue : !question.isTrue);
       await expect(statement.filter({hasText: question.statement})).toHaveCount(
         0,
       );

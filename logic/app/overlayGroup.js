@@ -4,7 +4,7 @@ const DISMISS_DELAY_MS = 80;
 /**
  * Presents sibling overlays one at a time. An overlay is
  * `{isUrgent, present(), close()}`. Opening one closes the others, except that
- * an urgent overlay stays and the newcomer waits for it.
+ * an urgent overlay stays and the new overlay waits for it.
  */
 export function createOverlayGroup() {
   let openOverlays = [];

@@ -29,7 +29,7 @@ export function mergeMessages(serverMessages, unsentMessages) {
   ];
 }
 
-/** Adds the conversations that only unsent messages know of, and `hasUnsent`. */
+/** Adds the conversations that exist only in unsent messages, and `hasUnsent`. */
 export function mergeConversations(serverConversations, unsentMessages) {
   const conversationsById = new Map(
     serverConversations.map((conversation) => [conversation.id, conversation]),

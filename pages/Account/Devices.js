@@ -11,7 +11,7 @@ import {useDevices} from '../../logic/accounts/useDevices.js';
 import {formatDate} from '../../logic/localization/dates.js';
 import {getText} from '../../logic/localization/index.js';
 
-function getDeviceName(device) {
+function getDeviceLabel(device) {
   return device.deviceName || getText('accounts.devices.unnamed');
 }
 
@@ -27,7 +27,7 @@ function DeviceRow({device, trailing}) {
   return (
     <ListRow
       icon="smartphone"
-      title={getDeviceName(device)}
+      title={getDeviceLabel(device)}
       subtitle={lines.join('\n')}
       trailing={trailing}
       testID="devices.device"
@@ -47,7 +47,7 @@ function OtherDeviceRow({device, onSignOut}) {
           icon="logout"
           color="teal"
           label={getText('accounts.devices.signOutDevice', {
-            name: getDeviceName(device),
+            name: getDeviceLabel(device),
           })}
           disabled={signingOut.isPending}
           onPress={signingOut.run}

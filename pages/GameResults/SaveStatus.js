@@ -4,7 +4,7 @@ import {getErrorMessage} from '../../logic/app/errorMessages.js';
 import {getText} from '../../logic/localization/index.js';
 import {useGameDelivery} from '../../logic/play/gameSaving.js';
 
-/** Shows why `game` has not reached the server, or nothing if all is well. */
+/** Shows why `game` has not reached the server, or nothing if no save has failed. */
 export function SaveStatus({game, saving}) {
   const {isDelayed, rejection, isRetrying, retryDelivery} = useGameDelivery(
     game.id,

@@ -10,11 +10,11 @@ export function usePlanDetail(plan, enrollment) {
   const {enrollments} = useAccount();
   const {translation} = useUser();
   const changeEnrollment = useEnrollmentChange();
-  const [chosenPace, setChosenPace] = useState(null);
+  const [selectedPace, setSelectedPace] = useState(null);
   const isCurrent = enrollment !== undefined && isInProgress(enrollment);
   const pace = isCurrent
     ? enrollment.pace
-    : (chosenPace ?? enrollment?.pace ?? 'daily');
+    : (selectedPace ?? enrollment?.pace ?? 'daily');
   const startMutation = useMutation({
     mutationFn: () => enrollments.startPlan({plan, pace, translation}),
   });
@@ -35,7 +35,7 @@ export function usePlanDetail(plan, enrollment) {
       }
     },
     changePace(nextPace) {
-      setChosenPace(nextPace);
+      setSelectedPace(nextPace);
       if (isCurrent && nextPace !== pace) {
         changeEnrollment(enrollment, {type: 'pace', pace: nextPace});
       }

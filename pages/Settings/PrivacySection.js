@@ -19,7 +19,7 @@ export function PrivacySection() {
   const {companionConsent} = useUser();
   const {hasPin} = useAppLock();
   const updateProfile = useProfileUpdate();
-  const [isAskingConsent, setIsAskingConsent] = useState(false);
+  const [isConsentSheetOpen, setIsConsentSheetOpen] = useState(false);
   const consentWithdrawal = useAction(() =>
     updateProfile({companionConsent: false}),
   );
@@ -44,7 +44,7 @@ export function PrivacySection() {
           onChange={
             companionConsent
               ? consentWithdrawal.run
-              : () => setIsAskingConsent(true)
+              : () => setIsConsentSheetOpen(true)
           }
           testID="settings.consent"
         />
@@ -71,10 +71,10 @@ export function PrivacySection() {
           testID="settings.export"
         />
       </ListGroup>
-      {isAskingConsent && (
+      {isConsentSheetOpen && (
         <ConsentSheet
-          onAccept={() => setIsAskingConsent(false)}
-          onClose={() => setIsAskingConsent(false)}
+          onAccept={() => setIsConsentSheetOpen(false)}
+          onClose={() => setIsConsentSheetOpen(false)}
         />
       )}
     </Section>

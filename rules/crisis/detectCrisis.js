@@ -58,7 +58,7 @@ function hasCombinedRisk({segments, signals}) {
   return score >= RISK_THRESHOLD;
 }
 
-function findLikeliestKind({segments, signals}) {
+function findHighestScoringKind({segments, signals}) {
   const scores = signals.map(({kind, cueScore}) =>
     combineScores(segments, getWeights().byKind.get(kind), cueScore),
   );
@@ -76,7 +76,7 @@ export function detectCrisis(text) {
     return {crisis: true, kind: phraseSignal.kind};
   }
   if (hasCombinedRisk(analysis)) {
-    return {crisis: true, kind: findLikeliestKind(analysis)};
+    return {crisis: true, kind: findHighestScoringKind(analysis)};
   }
   return {crisis: false, kind: null};
 }

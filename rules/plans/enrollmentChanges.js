@@ -32,16 +32,16 @@ function isCompletionLocked(enrollment, {lessonId, changedAt, planVersion}) {
 function assertCompletionAllowed(enrollment, change) {
   // A completion made offline stands if another phone only later paused the
   // plan, left it or changed it to a daily pace.
-  const wasMadeBefore = (time) =>
+  const isTimeBefore = (time) =>
     !isBefore(change.changedAt, enrollment.startedAt) &&
     isBefore(change.changedAt, time);
 
-  if (isStopped(enrollment) && !wasMadeBefore(enrollment.statusChangedAt)) {
+  if (isStopped(enrollment) && !isTimeBefore(enrollment.statusChangedAt)) {
     throw createStatusError(enrollment);
   }
   if (
     isCompletionLocked(enrollment, change) &&
-    !wasMadeBefore(enrollment.paceChangedAt)
+    !isTimeBefore(enrollment.paceChangedAt)
   ) {
     throw new EnrollmentChangeError('lesson_locked');
   }

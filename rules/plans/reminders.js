@@ -6,7 +6,7 @@ import {
 } from '../localDates.js';
 import {getUnlockTimeMs} from './pacing.js';
 
-// iOS keeps at most 64 pending notifications. Each launch schedules them afresh.
+// iOS keeps at most 64 pending notifications. Each launch reschedules them.
 export const SCHEDULED_DAY_COUNT = 42;
 
 /** `weekdays` runs from Monday to Sunday. */

@@ -46,7 +46,7 @@ export function createVerification(context, {limits, backgroundTasks}) {
       }
     },
 
-    /** Uses up `code`, or throws a 403. */
+    /** Consumes `code`, or throws a 403. */
     async verifyCode({user, purpose, recipient, code, ipAddress}) {
       await limits.failedGuessesByIp.consume(ipAddress);
       const userId = user?.id ?? NIL_UUID;

@@ -3,7 +3,7 @@ import {parseId} from './web/forms.js';
 import {getPagination} from './web/pagination.js';
 import {redirectWithNotice, renderPage} from './web/rendering.js';
 
-const SHOWN_STALE_PROVIDER_COUNT = 8;
+const MAX_LISTED_STALE_PROVIDERS = 8;
 
 export function createOverviewPages({plans, trivia, providers, companion}) {
   const router = Router();
@@ -22,7 +22,7 @@ export function createOverviewPages({plans, trivia, providers, companion}) {
       providerCount: allProviders.length,
       countryCount: new Set(allProviders.map(({country}) => country)).size,
       staleCount: staleProviders.length,
-      staleProviders: staleProviders.slice(0, SHOWN_STALE_PROVIDER_COUNT),
+      staleProviders: staleProviders.slice(0, MAX_LISTED_STALE_PROVIDERS),
       page: {...page, items: await companion.listReportedReplies(page)},
     });
   });

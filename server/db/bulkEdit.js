@@ -16,7 +16,7 @@ function listEditableColumns(table) {
     .map(([name]) => [name, toSnakeCase(name)]);
 }
 
-// The rows travel as one JSON parameter: Drizzle takes seconds to build an
+// The rows are sent as one JSON parameter: Drizzle takes seconds to build an
 // insert that has a parameter for each value.
 async function saveRows(transaction, table, rows) {
   const columns = listEditableColumns(table);

@@ -51,7 +51,7 @@ export function connectDatabase(
     max: poolSize,
     keepAlive: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // PostgreSQL cancels a slow statement; the client gives up on a stalled socket.
+    // PostgreSQL cancels a slow statement; the client times out on a stalled socket.
     statement_timeout: queryTimeoutMs,
     query_timeout: queryTimeoutMs,
   });

@@ -9,7 +9,7 @@ const MIGRATION_LOCK_ID = 412_000_000_001;
 
 /**
  * Applies pending migrations and then runs `loadContent`, under an advisory
- * lock, so that servers which start together take turns.
+ * lock, so that servers which start together run sequentially.
  */
 export async function migrateDatabase(pool, loadContent) {
   const client = await pool.connect();

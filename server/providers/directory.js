@@ -27,14 +27,14 @@ export function createProviderDirectory({db, clock}) {
 
   /** Returns the lines that are due for a new check, oldest check first. */
   function listStaleProviders() {
-    const oldestFreshDay = moment
+    const staleCutoffDate = moment
       .utc(clock.now())
       .subtract(VERIFICATION_LIFETIME_MONTHS, 'months')
       .format(DAY_FORMAT);
     return db
       .select()
       .from(providers)
-      .where(lt(providers.verifiedAt, oldestFreshDay))
+      .where(lt(providers.verifiedAt, staleCutoffDate))
       .orderBy(providers.verifiedAt, providers.country, providers.position);
   }
 

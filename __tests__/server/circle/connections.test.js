@@ -126,24 +126,24 @@ test('a blocked member cannot change the name that the blocker sees', async () =
 });
 
 test('a third member gets a 404 for every row of a pair', async () => {
-  const stranger = await server.signUpMember();
+  const otherMember = await server.signUpMember();
   const id = await connectMembers(grace, ruth);
   const alert = await grace.post('/circle/alerts', {connectionId: id});
   await sendRequest(grace, 'nobody_x');
-  const blockedId = await createIncomingRequest(stranger, grace);
+  const blockedId = await createIncomingRequest(otherMember, grace);
   await grace.post(`/circle/links/${blockedId}/block`);
   const expected = await getCircle(grace);
 
   const responses = await Promise.all([
-    stranger.post(`/circle/requests/${id}/accept`),
-    stranger.post(`/circle/requests/${id}/decline`),
-    stranger.post(`/circle/requests/${expected.sent[0].id}/cancel`),
-    stranger.put(`/circle/connections/${id}`, {sharedPhone: PHONE}),
-    stranger.post(`/circle/connections/${id}/remove`),
-    stranger.post(`/circle/links/${id}/block`),
-    stranger.delete(`/circle/blocks/${expected.blocked[0].id}`),
-    stranger.post('/circle/alerts', {connectionId: id}),
-    stranger.post(`/circle/alerts/${alert.body.id}/read`),
+    otherMember.post(`/circle/requests/${id}/accept`),
+    otherMember.post(`/circle/requests/${id}/decline`),
+    otherMember.post(`/circle/requests/${expected.sent[0].id}/cancel`),
+    otherMember.put(`/circle/connections/${id}`, {sharedPhone: PHONE}),
+    otherMember.post(`/circle/connections/${id}/remove`),
+    otherMember.post(`/circle/links/${id}/block`),
+    otherMember.delete(`/circle/blocks/${expected.blocked[0].id}`),
+    otherMember.post('/circle/alerts', {connectionId: id}),
+    otherMember.post(`/circle/alerts/${alert.body.id}/read`),
   ]);
   assert.deepEqual(
     new Set(responses.map(({status}) => status)),

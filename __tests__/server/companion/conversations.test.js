@@ -119,18 +119,18 @@ describe('conversations', () => {
   it('answers 404 to another member', async () => {
     const {path} = await startConversation(member);
     const reportPath = await reportNewReply('A reply for its owner.');
-    const stranger = await server.signUpMember();
+    const otherMember = await server.signUpMember();
 
     const responses = await Promise.all([
-      stranger.get(path),
-      stranger.delete(path),
-      stranger.get(`${path}/messages`),
-      stranger.post(`${path}/messages`, {id: randomUUID(), text: 'Hello'}),
-      stranger.post('/conversations', {
+      otherMember.get(path),
+      otherMember.delete(path),
+      otherMember.get(`${path}/messages`),
+      otherMember.post(`${path}/messages`, {id: randomUUID(), text: 'Hello'}),
+      otherMember.post('/conversations', {
         ...FREE_TOPIC,
         id: path.split('/').at(-1),
       }),
-      stranger.post(reportPath, {}),
+      otherMember.post(reportPath, {}),
     ]);
 
     assert.deepEqual(

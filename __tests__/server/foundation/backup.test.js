@@ -3,12 +3,12 @@ import {execFileSync} from 'node:child_process';
 import {after, test} from 'node:test';
 import {createEmptyTestDatabase} from '../../support/testDatabase.js';
 import {startTestServer} from '../../support/testServer.js';
-import {createWellUsedAccount} from '../../support/wellUsedAccount.js';
+import {createPopulatedAccount} from '../../support/populatedAccount.js';
 
 const MAX_DUMP_BYTES = 256 * 1024 * 1024;
 
 const originalServer = await startTestServer();
-const {member} = await createWellUsedAccount(originalServer);
+const {member} = await createPopulatedAccount(originalServer);
 const database = await createEmptyTestDatabase();
 execFileSync(
   'pg_restore',

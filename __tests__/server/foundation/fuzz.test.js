@@ -8,7 +8,7 @@ import {
   formatRoute,
 } from '../../support/exampleRequests.js';
 import {startTestServer} from '../../support/testServer.js';
-import {createWellUsedAccount} from '../../support/wellUsedAccount.js';
+import {createPopulatedAccount} from '../../support/populatedAccount.js';
 
 const SEED = 412;
 const RUNS_PER_FIELD = Number(process.env.FUZZ_RUNS ?? 15);
@@ -50,7 +50,7 @@ const fieldValueArbitrary = fc.oneof(
 );
 
 const server = await startTestServer();
-let account = await createWellUsedAccount(server);
+let account = await createPopulatedAccount(server);
 
 after(() => server.close());
 
@@ -75,7 +75,7 @@ async function findRowId(member, path) {
 
 async function createValidValues(route) {
   if ((await account.member.get('/me')).status === 401) {
-    account = await createWellUsedAccount(server);
+    account = await createPopulatedAccount(server);
   }
   const id = await findRowId(account.member, route.path);
   return createExampleValues(account.member, {...account.ids, id});

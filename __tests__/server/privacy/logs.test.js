@@ -14,9 +14,9 @@ import {
 } from '../../support/exampleRequests.js';
 import {startTestServer} from '../../support/testServer.js';
 import {
-  createWellUsedAccount,
+  createPopulatedAccount,
   PRIVATE_TEXT,
-} from '../../support/wellUsedAccount.js';
+} from '../../support/populatedAccount.js';
 
 const SESSION_ENDING_ROUTES = ['POST /auth/logout', 'DELETE /account'];
 // Without these, a request would fail before it reached its own queries.
@@ -31,7 +31,7 @@ beforeEach(async () => {
   log = '';
   const destination = {write: (line) => (log += line)};
   server = await startTestServer({logger: createLogger({destination})});
-  account = await createWellUsedAccount(server);
+  account = await createPopulatedAccount(server);
   values = await createExampleValues(account.member, {
     ...account.ids,
     code: account.code,

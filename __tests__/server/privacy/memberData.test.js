@@ -4,15 +4,15 @@ import {sql} from 'drizzle-orm';
 import {findRowsContaining} from '../../support/databaseSearch.js';
 import {startTestServer} from '../../support/testServer.js';
 import {
-  createWellUsedAccount,
+  createPopulatedAccount,
   PRIVATE_TEXT,
-} from '../../support/wellUsedAccount.js';
+} from '../../support/populatedAccount.js';
 
 let server;
 let account;
 beforeEach(async () => {
   server = await startTestServer();
-  account = await createWellUsedAccount(server);
+  account = await createPopulatedAccount(server);
 });
 afterEach(() => server.close());
 
@@ -20,7 +20,7 @@ async function exportAsText() {
   return JSON.stringify((await account.member.get('/account/export')).body);
 }
 
-test('the well-used account has a row in every table that refers to users', async () => {
+test('the fully populated account has a row in every table that refers to users', async () => {
   const {rows} = await server.db.execute(
     sql`select distinct conrelid::regclass::text as name from pg_constraint where confrelid = 'users'::regclass
         union select table_name::text from information_schema.columns

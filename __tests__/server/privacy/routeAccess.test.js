@@ -7,7 +7,7 @@ import {
   formatRoute,
 } from '../../support/exampleRequests.js';
 import {startTestServer} from '../../support/testServer.js';
-import {createWellUsedAccount} from '../../support/wellUsedAccount.js';
+import {createPopulatedAccount} from '../../support/populatedAccount.js';
 
 const PUBLIC_ROUTES = [
   'GET /auth/options',
@@ -26,7 +26,7 @@ let owner;
 let memberRoutes;
 before(async () => {
   server = await startTestServer();
-  owner = await createWellUsedAccount(server);
+  owner = await createPopulatedAccount(server);
   memberRoutes = server.routes.filter(
     (route) => !PUBLIC_ROUTES.includes(formatRoute(route)),
   );

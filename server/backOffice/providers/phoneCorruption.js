@@ -5,7 +5,7 @@ import {
 } from 'libphonenumber-js/max';
 
 const NORTH_AMERICAN_CALLING_CODE = '1';
-const REMEDY = 'Format the column as Text and type the number again.';
+const CORRECTION_HINT = 'Format the column as Text and type the number again.';
 // "4.48082E+11", "988.0" and "8,082,000,247".
 const FORMATTED_NUMBER_PATTERN =
   /^(?:[\d.,]+E\+?\d+|\d+[.,]0{1,2}|\d{1,3}(?:,\d{3})+)$/i;
@@ -34,14 +34,14 @@ function findMissingPrefix(digits, country) {
 export function describePhoneCorruption(phone, country) {
   const text = String(phone);
   if (FORMATTED_NUMBER_PATTERN.test(text)) {
-    return `The spreadsheet has rewritten this as an amount. ${REMEDY}`;
+    return `The spreadsheet has rewritten this as an amount. ${CORRECTION_HINT}`;
   }
   // No North American number starts with 0, and "1 800…" dials without its "+".
   if (getCallingCode(country) === NORTH_AMERICAN_CALLING_CODE) {
     return null;
   }
   if (typeof phone === 'number') {
-    return `The spreadsheet stored this as an amount, which drops any 0 or + at the start. ${REMEDY}`;
+    return `The spreadsheet stored this as an amount, which drops any 0 or + at the start. ${CORRECTION_HINT}`;
   }
   const prefix = /^[1-9]\d*$/.test(text) && findMissingPrefix(text, country);
   return prefix

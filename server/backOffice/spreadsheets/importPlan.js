@@ -6,7 +6,7 @@ export function formatCell(column, row) {
   return column.formatValue ? column.formatValue(value) : (value ?? '');
 }
 
-/** Lays `values` over `base`. An undefined value, such as a blank choice, is skipped. */
+/** Merges `values` into `base`. An undefined value, such as a blank choice, is skipped. */
 function mergeValues(base, values) {
   const row = {...base};
   for (const [name, value] of Object.entries(values)) {

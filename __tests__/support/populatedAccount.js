@@ -95,7 +95,7 @@ async function addCircle(server, member) {
 }
 
 /** Signs up a member and gives them a row in every table that refers to users. */
-export async function createWellUsedAccount(server) {
+export async function createPopulatedAccount(server) {
   const member = await server.signUpMember({
     displayName: `Name ${PRIVATE_TEXT}`,
   });

@@ -6,7 +6,7 @@ import {buffer} from 'node:stream/consumers';
  * Starts a local HTTP proxy to `targetUrl`. Its mode is 'forward', 'dropRequest'
  * or 'dropResponse'. `replayWrites` resends every write that it has forwarded.
  */
-export async function startFaultyProxy(targetUrl) {
+export async function startHttpProxy(targetUrl) {
   const forwardedRequests = [];
   let mode = 'forward';
 
