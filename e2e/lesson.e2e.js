@@ -130,3 +130,22 @@ test('a teaching loads no image and opens only help and https links', async ({
   await lesson.getByRole('link', {name: 'help'}).click();
   await expect(page.getByTestId('crisisPanel')).toBeVisible();
 });
+
+test('a passage follows verses that the translation has moved', async ({
+  member,
+  phone,
+  server,
+}) => {
+  await member.put('/me', {translation: 'WEB'});
+  const enrollment = await startPlan(member, {key: 'engagement-god'});
+  await server.db
+    .update(lessons)
+    .set({passages: ['Romans 16:25-27', 'Matthew 23:13']})
+    .where(eq(lessons.id, enrollment.lessons[0].id));
+  await relaunchIntoLesson(phone);
+
+  await expect(phone.page.getByTestId('lesson.passage')).toContainText([
+    'to him who is able to establish you',
+    'you shut up the Kingdom of Heaven',
+  ]);
+});

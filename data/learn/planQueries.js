@@ -1,4 +1,6 @@
 import {queryOptions} from '@tanstack/react-query';
+import {formatReference, parseReference} from '@threefold/rules/references.js';
+import {mapStandardPassage} from '@threefold/rules/scripture/versification.js';
 import {splitIntoBatches} from '../batches.js';
 import {ignoreCacheWriteError} from '../store/errors.js';
 
@@ -12,14 +14,22 @@ export function getCatalogueQuery({api}) {
   });
 }
 
-async function fetchVersesByReference(api, translation, references) {
-  const requests = splitIntoBatches(references, REFERENCES_PER_REQUEST).map(
-    (batch) =>
-      api.post(`/scripture/${translation}/passages`, {references: batch}),
+/** `references` are in standard numbering, as the Reader's links are. */
+async function fetchVersesByReference(api, translationId, references) {
+  const {items: translations} = await api.get('/scripture/translations');
+  const translation = translations.find(({id}) => id === translationId);
+  const localReferences = references.map((reference) =>
+    formatReference(mapStandardPassage(parseReference(reference), translation)),
   );
-  const passages = (await Promise.all(requests)).flatMap(({items}) => items);
+  const responses = await Promise.all(
+    splitIntoBatches(localReferences, REFERENCES_PER_REQUEST).map((batch) =>
+      api.post(`/scripture/${translationId}/passages`, {references: batch}),
+    ),
+  );
   return Object.fromEntries(
-    passages.map(({reference, verses}) => [reference, verses]),
+    responses
+      .flatMap(({items}) => items)
+      .map(({verses}, index) => [references[index], verses]),
   );
 }
 

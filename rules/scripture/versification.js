@@ -1,5 +1,7 @@
 import {compareVerses} from '../references.js';
 
+export const STANDARD_NUMBERING = {id: null, movedVerses: []};
+
 /**
  * Returns where the verse at `location` in `source` is in `target`. Both are
  * translations whose `movedVerses` pair a `standard` (KJV) location with their
@@ -21,4 +23,27 @@ export function mapVerse(location, source, target) {
     targetMoves.find(({local}) => compareVerses(local, location) === 0) ??
     targetMoves[0];
   return targetMove?.local ?? standardLocation;
+}
+
+/**
+ * Returns the `target` translation's passage for `passage`, which is in standard
+ * numbering. It is unchanged unless both of its ends have moved.
+ */
+export function mapStandardPassage(passage, target) {
+  if (passage.verse === null) {
+    return passage;
+  }
+  const {book} = passage;
+  const ends = [
+    {book, chapter: passage.chapter, verse: passage.verse},
+    {book, chapter: passage.endChapter, verse: passage.endVerse},
+  ];
+  const localEnds = ends.map((end) =>
+    mapVerse(end, STANDARD_NUMBERING, target),
+  );
+  if (ends.some((end, index) => compareVerses(end, localEnds[index]) === 0)) {
+    return passage;
+  }
+  const [start, end] = localEnds.sort(compareVerses);
+  return {...start, endChapter: end.chapter, endVerse: end.verse};
 }
