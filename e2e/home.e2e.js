@@ -1,6 +1,8 @@
+import {playGame} from '../__tests__/support/games.js';
 import {startPlan} from '../__tests__/support/plans.js';
 import {expect} from './support/fixtures.js';
 import {MONDAY_MORNING, test} from './support/learn.js';
+import {getVerse, openChapter} from './support/reader.js';
 
 test('a new member is invited to start a plan', async ({phone: {page}}) => {
   await expect(page.getByTestId('home.startPlan')).toContainText(
@@ -60,4 +62,27 @@ test('Reflect on Home starts a new conversation', async ({phone: {page}}) => {
   await page.getByTestId('newConversation.begin').click();
 
   await expect(page.getByTestId('chat.empty')).toBeVisible();
+});
+
+test('Home leads back to the reading position', async ({phone: {page}}) => {
+  const readingCard = page.getByTestId('home.continueReading');
+  await openChapter(page, 'Ruth', 2);
+  await expect(getVerse(page, 1)).toContainText('Naomi');
+  await page.getByTestId('reader.home').click();
+
+  await expect(readingCard).toContainText('Ruth 2');
+  await readingCard.click();
+
+  await expect(
+    page.getByRole('tab', {name: 'Read', selected: true}),
+  ).toBeVisible();
+});
+
+test('Home shows the game streak', async ({member, phone}) => {
+  await playGame(member, {endedAt: MONDAY_MORNING});
+  await phone.relaunchApp();
+
+  await expect(phone.page.getByTestId('home.streak')).toContainText(
+    '1-day streak',
+  );
 });

@@ -2,12 +2,7 @@ import {eq} from 'drizzle-orm';
 import {fetchJournalAnswers, startPlan} from '../__tests__/support/plans.js';
 import {lessons} from '../server/plans/tables.js';
 import {expect} from './support/fixtures.js';
-import {startPlanOnPhone, test} from './support/learn.js';
-
-async function relaunchIntoLesson(phone) {
-  await phone.relaunchApp();
-  await phone.page.getByTestId('home.openLesson').click();
-}
+import {relaunchIntoLesson, startPlanOnPhone, test} from './support/learn.js';
 
 test('passages are shown in the member’s translation', async ({
   member,

@@ -29,6 +29,17 @@ test('John 3:16 is still green after a relaunch', async ({phone}) => {
   await expect(getVerse(page, 16)).toHaveCSS('background-color', GREEN);
 });
 
+test('a highlight can be removed', async ({phone: {page}}) => {
+  await openChapter(page, 'John', 3);
+  await highlightVerse(page, 1, 'green');
+  await expect(getVerse(page, 1)).toHaveCSS('background-color', GREEN);
+
+  await getVerse(page, 1).click();
+  await page.getByTestId('verseActions.removeHighlight').click();
+
+  await expect(getVerse(page, 1)).toHaveCSS('background-color', TRANSPARENT);
+});
+
 test('an offline edit shows as waiting until the phone reconnects', async ({
   phone,
   member,

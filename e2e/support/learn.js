@@ -53,3 +53,8 @@ export async function completeNextLesson(page) {
   await page.getByTestId('lesson.completed').waitFor();
   await page.getByTestId('lesson.back').click();
 }
+
+export async function relaunchIntoLesson(phone) {
+  await phone.relaunchApp();
+  await phone.page.getByTestId('home.openLesson').click();
+}
