@@ -45,7 +45,7 @@ export const PRIVACY_SECTIONS = [
     key: 'phone',
     title: 'On your phone',
     paragraphs: [
-      'The app keeps a copy of what you need offline. Signing out removes that copy, apart from drafts and unsent changes, which wait for you to sign in again. Deleting your account removes those too. An app PIN keeps out someone who picks up your phone, and crisis help stays within reach while it is locked.',
+      'The app keeps a copy of what you need offline. Signing out removes that copy, apart from drafts, unsent changes, your settings and your place in the Bible, which wait for you to sign in again. Deleting your account removes those too. An app PIN keeps out someone who picks up your phone, and crisis help stays within reach while it is locked.',
     ],
   },
   {
