@@ -93,7 +93,7 @@ test('shows messages in the chosen font and size', async ({
   }
 });
 
-test('removes an invented reference and says so', async ({
+test('acceptance check 7: an invented reference is removed and marked as not verified', async ({
   phone: {page},
   server,
 }) => {

@@ -9,7 +9,7 @@ async function submitUsername(page, username) {
   await page.getByTestId('addContact.send').click();
 }
 
-test('an unknown username shows the neutral message and creates no link', async ({
+test('acceptance check 9: an unknown username shows the neutral message and creates no link', async ({
   server,
   member,
   openPhone,
@@ -29,7 +29,7 @@ test('an unknown username shows the neutral message and creates no link', async 
   await expect(newcomerPage.getByText('No requests waiting')).toBeVisible();
 });
 
-test('an accepted request connects both members and shares no notes', async ({
+test('acceptance check 10: an accepted request connects both members and shares no notes', async ({
   server,
   member,
   openPhone,

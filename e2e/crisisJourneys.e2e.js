@@ -8,7 +8,7 @@ async function sendCrisisMessage(page, text) {
   return page.getByTestId('crisisPanel');
 }
 
-test('the panel opens before any reply, and an alerted contact sees the alert', async ({
+test('acceptance check 6: the panel opens before any reply, and an alerted contact sees the alert', async ({
   server,
   member,
   openPhone,

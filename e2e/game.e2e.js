@@ -4,7 +4,7 @@ import {createGameDriver} from './support/gameDriver.js';
 const FIVE_CORRECT = Array(5).fill(true);
 const PIN = '2580';
 
-test('five correct swipes in a row in Classic score 55 XP', async ({
+test('acceptance check 8: five correct swipes in a row in Classic score 55 XP', async ({
   phone: {page},
   member,
 }) => {

@@ -11,7 +11,7 @@ async function leavePlan(page) {
   await page.getByTestId('confirmPopup.confirm').click();
 }
 
-test('at a daily pace, day 2 is locked until midnight', async ({
+test('acceptance check 5: at a daily pace, day 2 is locked until midnight', async ({
   member,
   phone: {page},
   resumeAppAt,

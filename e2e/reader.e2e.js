@@ -7,7 +7,9 @@ import {
   selectTranslation,
 } from './support/reader.js';
 
-test('text grows to 24 pt and stays so after a relaunch', async ({phone}) => {
+test('acceptance check 3: text grows to 24 pt and stays so after a relaunch', async ({
+  phone,
+}) => {
   const {page} = phone;
   await page.getByTestId('tabs.read').click();
   await expect(getVerse(page, 1)).toHaveCSS('font-size', '18px');
@@ -26,7 +28,7 @@ test('text grows to 24 pt and stays so after a relaunch', async ({phone}) => {
   await expect(getVerse(page, 1)).toHaveCSS('font-size', '24px');
 });
 
-test('offline, a cached chapter shows and an uncached one is unavailable', async ({
+test('acceptance check 4: offline, a cached chapter shows and an uncached one is unavailable', async ({
   phone,
 }) => {
   const {page} = phone;

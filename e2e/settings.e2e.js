@@ -122,7 +122,7 @@ test('a wrong password neither deletes the account nor signs out', async ({
   );
 });
 
-test('after deletion, signing in again fails', async ({
+test('acceptance check 11: after deletion, signing in again fails', async ({
   phone: {page},
   member,
 }) => {

@@ -18,7 +18,9 @@ async function highlightVerse(page, verseNumber, colour) {
   await page.getByTestId('verseActions.close').click();
 }
 
-test('John 3:16 is still green after a relaunch', async ({phone}) => {
+test('acceptance check 2: John 3:16 is still green after a relaunch', async ({
+  phone,
+}) => {
   const {page} = phone;
   await openChapter(page, 'John', 3);
   await highlightVerse(page, 16, 'green');

@@ -2,7 +2,9 @@ import {createWrongCode, takeCode} from '../__tests__/support/codes.js';
 import {expect, test} from './support/fixtures.js';
 import {submitForm} from './support/forms.js';
 
-test('signing up leads to Home with "Start a plan"', async ({openPhone}) => {
+test('acceptance check 1: signing up leads to Home with "Start a plan"', async ({
+  openPhone,
+}) => {
   const {page} = await openPhone();
   await page.getByTestId('welcome.signUp').click();
 
