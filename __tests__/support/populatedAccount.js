@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {connectMembers, createIncomingRequest, sendRequest} from './circle.js';
 import {takeCode} from './codes.js';
 import {playGame} from './games.js';
+import {createEditStamp} from './editStamp.js';
 
 /** Part of every text that the account writes, so that a test can search for it. */
 export const PRIVATE_TEXT = 'zanzibar';
@@ -12,10 +13,6 @@ async function expectSuccess(pendingResponse) {
   const {status, body} = await pendingResponse;
   assert.ok(status < 300, JSON.stringify(body));
   return body;
-}
-
-function createEditStamp() {
-  return {editId: randomUUID(), updatedAt: new Date().toISOString()};
 }
 
 async function addAnnotations(member) {

@@ -1,7 +1,9 @@
-import {compareVerses, createPassage} from '@threefold/rules/references.js';
-import {mapVerse} from '@threefold/rules/scripture/versification.js';
-
-const STANDARD_NUMBERING = {id: null, movedVerses: []};
+import {createPassage} from '@threefold/rules/references.js';
+import {
+  mapPassage,
+  mapVerse,
+  STANDARD_NUMBERING,
+} from '@threefold/rules/scripture/versification.js';
 
 /**
  * Annotations, links and the reading position use standard (KJV) numbering, so
@@ -13,22 +15,8 @@ export function createVerseNumbering(translation = STANDARD_NUMBERING) {
     mapVerse({book, chapter, verse}, STANDARD_NUMBERING, translation);
   const getStandardLocation = ({book, chapter, verse}) =>
     mapVerse({book, chapter, verse}, translation, STANDARD_NUMBERING);
-
-  function getStandardPassage(localPassage) {
-    const passage = createPassage(localPassage);
-    if (passage.verse === null) {
-      return passage;
-    }
-    const localEnd = {
-      book: passage.book,
-      chapter: passage.endChapter,
-      verse: passage.endVerse,
-    };
-    const [start, end] = [passage, localEnd]
-      .map(getStandardLocation)
-      .sort(compareVerses);
-    return {...start, endChapter: end.chapter, endVerse: end.verse};
-  }
+  const getStandardPassage = (passage) =>
+    mapPassage(createPassage(passage), translation, STANDARD_NUMBERING);
 
   return {getLocalLocation, getStandardLocation, getStandardPassage};
 }

@@ -59,7 +59,7 @@ export function VerseSegment({segment, hasNumber, isSelected, isSpoken}) {
       style={[
         isMarked && styles.marked,
         highlight && {backgroundColor: colors.highlights[highlight.colour]},
-        // A highlight hides the mark's background, so an underline stands in.
+        // A highlight hides the mark's background, so an underline replaces it.
         (isSelected || (isMarked && highlight)) && styles.underlined,
       ]}
       testID={isVerseStart ? verseTestID : undefined}>

@@ -25,25 +25,33 @@ export function mapVerse(location, source, target) {
   return targetMove?.local ?? standardLocation;
 }
 
-/**
- * Returns the `target` translation's passage for `passage`, which is in standard
- * numbering. It is unchanged unless both of its ends have moved.
- */
-export function mapStandardPassage(passage, target) {
+function listPassageEnds({book, chapter, verse, endChapter, endVerse}) {
+  return [
+    {book, chapter, verse},
+    {book, chapter: endChapter, verse: endVerse},
+  ];
+}
+
+/** Applies `mapVerse` to both ends of `passage`. Whole chapters are unchanged. */
+export function mapPassage(passage, source, target) {
   if (passage.verse === null) {
     return passage;
   }
-  const {book} = passage;
-  const ends = [
-    {book, chapter: passage.chapter, verse: passage.verse},
-    {book, chapter: passage.endChapter, verse: passage.endVerse},
-  ];
-  const localEnds = ends.map((end) =>
-    mapVerse(end, STANDARD_NUMBERING, target),
-  );
-  if (ends.some((end, index) => compareVerses(end, localEnds[index]) === 0)) {
-    return passage;
-  }
-  const [start, end] = localEnds.sort(compareVerses);
+  const [start, end] = listPassageEnds(passage)
+    .map((location) => mapVerse(location, source, target))
+    .sort(compareVerses);
   return {...start, endChapter: end.chapter, endVerse: end.verse};
+}
+
+/**
+ * Maps `passage` from standard numbering to that of `target` only if both ends
+ * have moved. With one moved end, the result would span unrelated verses.
+ */
+export function mapStandardPassage(passage, target) {
+  const hasMoved = listPassageEnds(passage).every((location) =>
+    target.movedVerses.some(
+      ({standard}) => compareVerses(standard, location) === 0,
+    ),
+  );
+  return hasMoved ? mapPassage(passage, STANDARD_NUMBERING, target) : passage;
 }

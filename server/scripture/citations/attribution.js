@@ -52,16 +52,16 @@ function attributeFromAdjacentSentences(
     const personalCueEnd = /^it /i.test(leadIn)
       ? -1
       : findLastMatchEnd(sentence, PERSONAL_CUES);
-    const standsAlone = !/\p{L}/u.test(context.leadOut);
+    const isStandalone = !/\p{L}/u.test(context.leadOut);
     if (
       continuesPrevious &&
       previous.attribution &&
-      (standsAlone || !isBare || previous.end > sentenceStart)
+      (isStandalone || !isBare || previous.end > sentenceStart)
     ) {
       return [];
     }
     if (
-      (standsAlone || !isBare) &&
+      (isStandalone || !isBare) &&
       findLastMatchEnd(sentence, SCRIPTURE_CUES) > personalCueEnd
     ) {
       const namesSamePassage =

@@ -2,7 +2,7 @@ import {findBook} from '@threefold/rules/books.js';
 import {readLocator, resolveLocator} from './locators.js';
 import {foldText} from './normalization.js';
 import {
-  getSurroundings,
+  getAdjacentText,
   hasCitingWords,
   isTimeOfDay,
 } from './referenceContext.js';
@@ -49,7 +49,7 @@ function readListItem(text, previous) {
     !locator ||
     !/^\d/.test(locator.text) ||
     (locator.isQuantity && !locator.hasChapterAndVerse) ||
-    isTimeOfDay(locator, getSurroundings(text, locator)) ||
+    isTimeOfDay(locator, getAdjacentText(text, locator)) ||
     readFullReference(text, locator.start)
   ) {
     return null;
@@ -64,14 +64,14 @@ function readFollowUp(text, start, previous) {
   if (!locator) {
     return null;
   }
-  const surroundings = getSurroundings(text, locator);
+  const adjacentText = getAdjacentText(text, locator);
   const hasKeyword = locator.hasVerseWord || locator.hasChapterWord;
   const isFollowUp = hasKeyword
     ? !locator.isQuantity &&
-      !/\b(?:the|this|that|a|each|one) $/i.test(surroundings.before)
+      !/\b(?:the|this|that|a|each|one) $/i.test(adjacentText.before)
     : locator.text.includes(':') &&
-      hasCitingWords(surroundings) &&
-      !isTimeOfDay(locator, surroundings);
+      hasCitingWords(adjacentText) &&
+      !isTimeOfDay(locator, adjacentText);
   return isFollowUp
     ? resolveRelativeLocator(locator, previous, locator.hasVerseWord)
     : null;

@@ -31,7 +31,7 @@ const CITING_AFTER = new RegExp(`^,? (?:also |which )?${CITING_VERB}\\b`, 'i');
 const CITING_BEFORE =
   /(?:[(;]|\b(?:in|read|reading|see|says|cf\.?|according to|turn to|meditate on)) ?$/i;
 
-export function getSurroundings(text, {start, end}) {
+export function getAdjacentText(text, {start, end}) {
   return {
     before: getTextBefore(text, start, CONTEXT_LENGTH),
     after: text.slice(end, end + CONTEXT_LENGTH),
@@ -53,53 +53,53 @@ export function hasCitingWords({before, after}) {
   return CITING_BEFORE.test(before) || CITING_AFTER.test(after);
 }
 
-function isCount(name, locator, surroundings) {
+function isCount(name, locator, adjacentText) {
   // A name that opens a sentence is its subject, but "Mark" may be a verb.
-  const isSubject = SENTENCE_START.test(surroundings.before) && name !== 'Mark';
+  const isSubject = SENTENCE_START.test(adjacentText.before) && name !== 'Mark';
   const mayBePerson =
-    EVERYDAY_NAME.test(name) && !isSubject && !hasCitingWords(surroundings);
+    EVERYDAY_NAME.test(name) && !isSubject && !hasCitingWords(adjacentText);
   return (
-    locator.isQuantity && (mayBePerson || UNIT_AFTER.test(surroundings.after))
+    locator.isQuantity && (mayBePerson || UNIT_AFTER.test(adjacentText.after))
   );
 }
 
-function isKnownBookReference({name, ordinal}, locator, surroundings) {
+function isKnownBookReference({name, ordinal}, locator, adjacentText) {
   if (isCommonWord(name)) {
     // "Is 40:31" cites Isaiah; "Is 3:30 too late?" and "it is 3:16" do not.
     return (
       /^[A-Z]/.test(name) &&
       locator.text.includes(':') &&
-      (!CLOCK_TIME.test(locator.text) || hasCitingWords(surroundings))
+      (!CLOCK_TIME.test(locator.text) || hasCitingWords(adjacentText))
     );
   }
   if (locator.hasChapterWord || locator.hasVerseWord) {
     return true;
   }
   if (locator.hasChapterAndVerse) {
-    const namesPerson = PERSON_BEFORE.test(surroundings.before);
+    const namesPerson = PERSON_BEFORE.test(adjacentText.before);
     const isDecimalQuantity = locator.isQuantity && !locator.text.includes(':');
     return (
-      !isDecimalQuantity && !(namesPerson && isTimeOfDay(locator, surroundings))
+      !isDecimalQuantity && !(namesPerson && isTimeOfDay(locator, adjacentText))
     );
   }
   if (/^Psalms?$/.test(name)) {
     return !(locator.isSpelled && locator.isQuantity);
   }
-  if (isCount(name, locator, surroundings)) {
+  if (isCount(name, locator, adjacentText)) {
     return false;
   }
   if (locator.isSpelled) {
     return (
-      ordinal !== null || (/^[A-Z]/.test(name) && hasCitingWords(surroundings))
+      ordinal !== null || (/^[A-Z]/.test(name) && hasCitingWords(adjacentText))
     );
   }
   return (
     ordinal !== null ||
-    !(AMBIGUOUS_NAME.test(name) || PERSON_BEFORE.test(surroundings.before))
+    !(AMBIGUOUS_NAME.test(name) || PERSON_BEFORE.test(adjacentText.before))
   );
 }
 
-function isUnknownBookReference(bookName, locator, surroundings) {
+function isUnknownBookReference(bookName, locator, adjacentText) {
   const {name, ordinal, hasTitle, hasPeriod} = bookName;
   if (NON_CANONICAL_NAME.test(name) && !hasPeriod) {
     return (
@@ -108,14 +108,14 @@ function isUnknownBookReference(bookName, locator, surroundings) {
       !(locator.isQuantity || locator.isSpelled)
     );
   }
-  if (isCommonWord(name) || isTimeOfDay(locator, surroundings)) {
+  if (isCommonWord(name) || isTimeOfDay(locator, adjacentText)) {
     return false;
   }
   if (!/^\p{Lu}/u.test(name)) {
-    return locator.text.includes(':') && CITING_AFTER.test(surroundings.after);
+    return locator.text.includes(':') && CITING_AFTER.test(adjacentText.after);
   }
-  const isCited = ordinal !== null || hasTitle || hasCitingWords(surroundings);
-  const startsSentence = SENTENCE_START.test(surroundings.before);
+  const isCited = ordinal !== null || hasTitle || hasCitingWords(adjacentText);
+  const startsSentence = SENTENCE_START.test(adjacentText.before);
   if (locator.text.includes(':')) {
     const mayBeTime =
       CLOCK_TIME.test(locator.text) &&
@@ -130,7 +130,7 @@ function isUnknownBookReference(bookName, locator, surroundings) {
   }
   const isYearOrPhoneNumber =
     ordinal === null &&
-    (/^[ -]\d/.test(surroundings.after) || /^0\d|\d{3}/.test(locator.text));
+    (/^[ -]\d/.test(adjacentText.after) || /^0\d|\d{3}/.test(locator.text));
   return (
     isCited &&
     !isYearOrPhoneNumber &&
@@ -139,11 +139,11 @@ function isUnknownBookReference(bookName, locator, surroundings) {
 }
 
 /** Returns whether `bookName` followed by `locator` is meant as a reference. */
-export function isReference(bookName, locator, surroundings) {
-  if (CLOCK_AFTER.test(surroundings.after)) {
+export function isReference(bookName, locator, adjacentText) {
+  if (CLOCK_AFTER.test(adjacentText.after)) {
     return false;
   }
   return bookName.book
-    ? isKnownBookReference(bookName, locator, surroundings)
-    : isUnknownBookReference(bookName, locator, surroundings);
+    ? isKnownBookReference(bookName, locator, adjacentText)
+    : isUnknownBookReference(bookName, locator, adjacentText);
 }

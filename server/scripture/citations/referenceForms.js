@@ -4,7 +4,7 @@ import {resolveBook} from './bookNames.js';
 import {readLocator, resolveLocator} from './locators.js';
 import {ORDINAL, parseNumber} from './numbers.js';
 import {
-  getSurroundings,
+  getAdjacentText,
   hasCitingWords,
   isCommonWord,
   isReference,
@@ -77,7 +77,7 @@ export function readNamedReference(text, start) {
     endsSentence ||
     isIncidental ||
     (locator.hasVerseWord && book?.chapterCount !== 1) ||
-    !isReference({...bookName, book}, locator, getSurroundings(text, span))
+    !isReference({...bookName, book}, locator, getAdjacentText(text, span))
   ) {
     return null;
   }
@@ -169,7 +169,7 @@ export function readInventedBookTitle(text, start) {
   const span = {start, end: bookName.end - (hasPeriod ? 1 : 0)};
   if (
     (!hasTitle && ordinal === null) ||
-    !hasCitingWords(getSurroundings(text, span)) ||
+    !hasCitingWords(getAdjacentText(text, span)) ||
     // Scripture itself names lost books: "written in the book of Nathan".
     /written in\b/.test(getTextBefore(text, start, 100)) ||
     resolveBook(ordinal, name)

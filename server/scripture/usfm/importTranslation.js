@@ -5,7 +5,7 @@ import {ImportError} from './importError.js';
 import {listMissingBooks, listMissingVerses} from './missingVerses.js';
 import {readUsfmDirectory} from './readUsfmDirectory.js';
 
-function formatList(label, items) {
+function formatCountedList(label, items) {
   return `${label} (${items.length}): ${items.join(', ') || 'none'}`;
 }
 
@@ -30,8 +30,11 @@ export async function importTranslation(
   report(
     `Imported ${name} (${id}): ${translation.books.length} books, ${verseCount} verses.`,
   );
-  report(formatList('Missing books', listMissingBooks(translation)));
+  report(formatCountedList('Missing books', listMissingBooks(translation)));
   report(
-    formatList('Missing verses', listMissingVerses(translation, standard)),
+    formatCountedList(
+      'Missing verses',
+      listMissingVerses(translation, standard),
+    ),
   );
 }
