@@ -1,5 +1,6 @@
 import {MAX_PIN_ATTEMPTS} from '../data/accounts/pinStore.js';
 import {expect, test} from './support/fixtures.js';
+import {submitForm} from './support/forms.js';
 
 const PIN = '2580';
 const WRONG_PIN = '1111';
@@ -84,4 +85,17 @@ test('the app switcher is blanked until the PIN is turned off', async ({
   await enterPin(phone.page, 'appPin.currentPin', PIN);
 
   await expect.poll(() => phone.getDeviceState('screenPrivacy')).toBe(false);
+});
+
+test('a toast does not show over the lock screen', async ({phone}) => {
+  const {page} = phone;
+  await page.getByTestId('settings.profile').click();
+  await submitForm(page, 'profile', {displayName: 'Hope'});
+  await page.getByTestId('toast').waitFor();
+
+  await phone.moveToBackground();
+  await page.getByTestId('appLock').waitFor();
+
+  // Not a retrying assertion, which would pass when the toast times out.
+  expect(await page.getByTestId('toast').count()).toBe(0);
 });

@@ -1,6 +1,7 @@
 import {useEffect, useMemo, useState} from 'react';
 import {AccessibilityInfo, KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsAppLocked} from '../../logic/accounts/appLock.js';
 import {getErrorMessage} from '../../logic/app/errorMessages.js';
 import {ToastContext} from '../../logic/app/toasts.js';
 import {CONTENT_COLUMN, CORNER_RADIUS, SPACING} from '../../styles/metrics.js';
@@ -41,7 +42,9 @@ function Toast({message, action, onDismiss}) {
 }
 
 export function ToastProvider({children}) {
-  const [toast, setToast] = useState(null);
+  const [latestToast, setToast] = useState(null);
+  // A toast can name a verse or contact, so it waits behind the PIN lock.
+  const toast = useIsAppLocked() ? null : latestToast;
   const actions = useMemo(
     () => ({
       showToast: (message, action) =>
