@@ -14,7 +14,7 @@ import {createSecurityRoutes} from './securityRoutes.js';
 import {createVerification} from './verification.js';
 
 export {createUserReference, users} from './tables.js';
-export {findUserById, hasCompanionConsent} from './users.js';
+export {getSignedInUser, hasCompanionConsent} from './users.js';
 
 export function createAccountsFeature(
   context,

@@ -4,7 +4,7 @@ import {
 } from '@threefold/rules/companion/schemas.js';
 import {idSchema} from '@threefold/rules/schemas.js';
 import {z} from 'zod';
-import {findUserById} from '../accounts/index.js';
+import {getSignedInUser} from '../accounts/index.js';
 import {createListSchema} from '../http/lists.js';
 import {conversationParamsSchema} from './conversationRoutes.js';
 import {getConversation} from './conversations.js';
@@ -54,9 +54,10 @@ export function createMessageRoutes(context, dependencies) {
       body: newMessageSchema,
       response: turnResultSchema,
       handler: async ({userId, params, body}) => {
-        // A deleted user has no conversation, so `user` is never null below.
-        const user = await findUserById(db, userId);
-        const conversation = await getConversation(db, userId, params.id);
+        const [user, conversation] = await Promise.all([
+          getSignedInUser(db, userId),
+          getConversation(db, userId, params.id),
+        ]);
         return serializeTurnResult(
           await handleMessage({user, conversation, message: body}),
         );

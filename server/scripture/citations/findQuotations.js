@@ -1,6 +1,7 @@
 import {
   QUOTATION_MASK,
   REFERENCE_MASK,
+  listMatches,
   maskSpans,
   matchAt,
   sortSpans,
@@ -141,7 +142,7 @@ export function findQuotations(textWithMaskedReferences) {
   const quotations = [];
   for (const {form, pattern} of QUOTATION_FORMS) {
     const found = [];
-    for (const match of maskedText.matchAll(pattern)) {
+    for (const match of listMatches(pattern, maskedText)) {
       const quotation = createQuotation(form, match);
       const overlapsPrevious = quotation.start < (found.at(-1)?.end ?? 0);
       const minWordCount = form === 'emphasized' ? 3 : 1;

@@ -8,10 +8,10 @@ import {
   findSentenceEnd,
   findSentenceStart,
 } from './sentences.js';
-import {QUOTATION_MASK, matchAt} from './spans.js';
+import {QUOTATION_MASK, listMatches, matchAt} from './spans.js';
 
 export function findLastMatchEnd(text, pattern) {
-  const match = [...text.matchAll(pattern)].at(-1);
+  const match = listMatches(pattern, text).at(-1);
   return match ? match.index + match[0].length : -1;
 }
 
@@ -24,7 +24,7 @@ function stripMarkup(text) {
 
 /** Returns the last run of references in `span`: "A, B and C". */
 export function listLastReferences({maskedText, listReferences}, {start, end}) {
-  const match = [...maskedText.slice(start, end).matchAll(REFERENCE_LISTS)].at(
+  const match = listMatches(REFERENCE_LISTS, maskedText.slice(start, end)).at(
     -1,
   );
   return match ? listReferences(start + match.index, end) : [];

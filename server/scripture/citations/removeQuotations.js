@@ -5,7 +5,13 @@ import {
   formatStoredQuotation,
 } from './repairWording.js';
 import {findSentenceEnd, findSentenceStart} from './sentences.js';
-import {ANY_MASK, QUOTATION_MASK, matchAt, replaceSpans} from './spans.js';
+import {
+  ANY_MASK,
+  QUOTATION_MASK,
+  listMatches,
+  matchAt,
+  replaceSpans,
+} from './spans.js';
 
 const CLAUSE_BOUNDARIES = new RegExp(
   `(?:; (?:and |but )?|, (?:and|but|so|yet|while|because) |(?<=${QUOTATION_MASK}\\.?) (?:and|but|so|yet|while) )(?![^()]{0,200}\\))`,
@@ -24,9 +30,9 @@ function findClause(maskedText, quotation) {
   // Starts inside the quotation, which a boundary may look behind to.
   const afterStart = quotation.end - 2;
   const after = maskedText.slice(afterStart, sentenceEnd);
-  const opening = [...before.matchAll(CLAUSE_BOUNDARIES)].at(-1);
+  const opening = listMatches(CLAUSE_BOUNDARIES, before).at(-1);
   // What follows "and" stands alone only if it has a source of its own.
-  const closing = [...after.matchAll(CLAUSE_BOUNDARIES)].find(
+  const closing = listMatches(CLAUSE_BOUNDARIES, after).find(
     (match) =>
       /;|so|but|yet/.test(match[0]) || ANY_MASK.test(after.slice(match.index)),
   );

@@ -1,4 +1,4 @@
-import {QUOTATION_MASK, getTextBefore} from './spans.js';
+import {QUOTATION_MASK, getTextBefore, listMatches} from './spans.js';
 
 // Bounds the work per lookup, which keeps the whole check linear.
 const MAX_CONTEXT_LENGTH = 1200;
@@ -12,7 +12,7 @@ const SENTENCE_BOUNDARY = new RegExp(
 export function findSentenceStart(maskedText, offset) {
   // Includes the character at `offset`, which the boundary looks ahead to.
   const context = getTextBefore(maskedText, offset + 1, MAX_CONTEXT_LENGTH);
-  const boundary = [...context.matchAll(SENTENCE_BOUNDARY)].at(-1);
+  const boundary = listMatches(SENTENCE_BOUNDARY, context).at(-1);
   const contextStart = offset + 1 - context.length;
   return Math.min(
     offset,

@@ -46,10 +46,29 @@ export function indexSpans(spans) {
   };
 }
 
-/** Runs the sticky `pattern` at `offset`. */
+/** Runs a sticky `pattern` at `offset`, or a global one from `offset`. */
 export function matchAt(pattern, text, offset) {
   pattern.lastIndex = offset;
   return pattern.exec(text);
+}
+
+/**
+ * Lists the matches of the global `pattern`. `matchAll` would clone it, and V8
+ * recompiles a clone after garbage collection, which is slow for large patterns.
+ */
+export function listMatches(pattern, text) {
+  const matches = [];
+  let match = matchAt(pattern, text, 0);
+  while (match) {
+    matches.push(match);
+    const codePointLength = text.codePointAt(match.index) > 0xffff ? 2 : 1;
+    match = matchAt(
+      pattern,
+      text,
+      match.index + (match[0].length || codePointLength),
+    );
+  }
+  return matches;
 }
 
 export function getTextBefore(text, offset, length) {
